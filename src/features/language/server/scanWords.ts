@@ -1,0 +1,31 @@
+import type { Word } from './language';
+
+const LONGEST_WORD = 64;
+
+const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー々〆`;
+const ARABIC = String.raw`(?=\p{L})\p{scx=Arabic}`;
+const LETTER_OR_DIGIT = String.raw`(?![${UNSPACED}]|${ARABIC})[\p{L}\p{Nd}]\p{M}*`;
+const JOINER = String.raw`[-']|(?<=\p{Nd})[.,:٫٬](?=\p{Nd})|(?<=\p{Lu})&(?=\p{Lu})`;
+
+const WORD = new RegExp(
+  [
+    String.raw`(?:\p{Lu}\.){2,}(?!\p{Ll})`,
+    String.raw`[ap]\.m\.`,
+    `(?:${LETTER_OR_DIGIT})+(?:(?:${JOINER})(?:${LETTER_OR_DIGIT})+)*`,
+    String.raw`(?:${ARABIC}\p{M}*)+`,
+    String.raw`(?:[${UNSPACED}]\p{M}*)+`,
+  ].join('|'),
+  'gu',
+);
+
+/**
+ * The words of clean text. Hyphens and apostrophes inside a word stay ("l'autoroute", "dit-elle"), and so do the
+ * marks of "2.4" and "U.S.". A run of Chinese or Japanese characters is one word, for its language to divide.
+ */
+export function scanWords(text: string): Word[] {
+  const words: Word[] = [];
+  for (const { 0: word, index: start } of text.matchAll(WORD)) {
+    if (word.length <= LONGEST_WORD) words.push({ start, end: start + word.length, text: word });
+  }
+  return words;
+}
