@@ -1,0 +1,43 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { messageOf } from '../../shared/server/errors';
+
+// Each command loads only its own code, so that none pays for the others' libraries.
+const program = new Command('newsvocab').description("Learn vocabulary from the day's news.");
+
+program
+  .command('serve')
+  .description('serve the API and the web app, and run the daily pipeline')
+  .option('--no-pipeline', 'only serve')
+  .action(async (options: { pipeline: boolean }) => (await import('./commands/serve')).serve(options));
+
+program
+  .command('publish')
+  .description('run the pipeline once, on the configured sources or the given ones')
+  .argument('[sources...]', 'feeds, pages or text files whose first line is the headline')
+  .option('--dry-run', 'show what would be taken, and why the rest is not', false)
+  .action(async (sources: string[], options: { dryRun: boolean }) =>
+    (await import('./commands/publish')).publish(sources, options),
+  );
+
+program
+  .command('withdraw')
+  .description('hide a story for good')
+  .argument('<story>', "the story's id or its source's address")
+  .action(async (story: string) => (await import('./commands/withdraw')).withdraw(story));
+
+program
+  .command('analyse')
+  .description('print the words and sentences of each line of standard input, as JSON')
+  .requiredOption('--lang <code>', 'the language of the text')
+  .action(async (options: { lang: string }) => (await import('./commands/analyse')).analyse(options));
+
+program
+  .command('worker', { hidden: true })
+  .argument('[args...]')
+  .action(async (args: string[]) => (await import('./commands/worker')).worker(args));
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(`newsvocab: ${messageOf(error).replace(/\s*\n\s*/g, ' ')}`);
+  process.exit(1);
+});

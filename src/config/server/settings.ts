@@ -1,0 +1,136 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
+import { z } from 'zod';
+import { LANGUAGES, type Lang } from '../../shared/model/languages';
+import { OperatorError } from '../../shared/server/errors';
+
+export interface Settings {
+  host: string;
+  port: number;
+  /** False, a number of proxies, or their addresses. */
+  trustProxy: false | number | string[];
+  dataDir: string;
+  databaseUrl: string | undefined;
+  secret: string | undefined;
+  smtpUrl: string | undefined;
+  mailFrom: string | undefined;
+  mediastackKey: string | undefined;
+  mediastackUrl: string | undefined;
+  /** Undefined when unset, which is not the same as empty: see `gatherStories`. */
+  feeds: string[] | undefined;
+  languages: Lang[];
+  storiesPerDay: number;
+  llmBaseUrl: string | undefined;
+  llmApiKey: string | undefined;
+  llmModel: string | undefined;
+  llmConcurrency: number;
+  voicesDir: string;
+}
+
+const splitList = (text: string): string[] => text.split(/[\s,]+/).filter(Boolean);
+const listOf = <Item>(item: z.ZodType<Item, string>) => z.string().transform(splitList).pipe(z.array(item));
+
+function wholeNumber(min: number, max: number) {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+
+const environmentSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65535).default(3000),
+  TRUST_PROXY: z
+    .union(
+      [
+        z.enum(['false', '0']).transform(() => false as const),
+        // One proxy, not every hop: otherwise a client could name its own address.
+        z.literal('true').transform(() => 1),
+        wholeNumber(1, 10),
+        listOf(proxyAddress),
+      ],
+      'must be true, false, the number of proxies, or a list of their addresses',
+    )
+    .default(false),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
+    .optional(),
+  SECRET: z.string().min(16, 'must be at least 16 characters long').optional(),
+  SMTP_URL: z
+    .union(
+      [
+        z.literal('console'),
+        z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address, or "console"' }),
+      ],
+      'must be an smtp:// or smtps:// address, or "console"',
+    )
+    .optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
+  MEDIASTACK_KEY: z.string().optional(),
+  MEDIASTACK_URL: webAddress.optional(),
+  FEEDS: listOf(webAddress).optional(),
+  LANGUAGES: listOf(
+    z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(LANGUAGES, `must be a list from ${LANGUAGES.join(', ')}`)),
+  )
+    .refine((languages) => languages.length > 0, 'must name a language')
+    .default([...LANGUAGES]),
+  STORIES_PER_DAY: wholeNumber(1, 100).default(5),
+  LLM_BASE_URL: webAddress.optional(),
+  LLM_API_KEY: z.string().optional(),
+  LLM_MODEL: z.string().optional(),
+  LLM_CONCURRENCY: wholeNumber(1, 256).optional(),
+  VOICES_DIR: z.string().optional(),
+});
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  // A blank setting is an unset one, except that blank FEEDS means no feeds.
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([name, value]) => value || name === 'FEEDS');
+  const parsed = environmentSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map(({ path: [name], message }) => `${String(name)} ${message}`);
+    throw new OperatorError(`${[...new Set(problems)].join('; ')}.`);
+  }
+  const env = parsed.data;
+  if (env.DATABASE_URL && !env.SECRET) {
+    throw new OperatorError('SECRET is required with DATABASE_URL, and must be the same for every process.');
+  }
+  if (env.LLM_BASE_URL && !env.LLM_MODEL) {
+    throw new OperatorError('LLM_MODEL is required with LLM_BASE_URL: name one of the models that it serves.');
+  }
+  const dataDir = path.resolve(env.DATA_DIR);
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    trustProxy: env.TRUST_PROXY,
+    dataDir,
+    databaseUrl: env.DATABASE_URL,
+    secret: env.SECRET,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    mediastackKey: env.MEDIASTACK_KEY,
+    mediastackUrl: env.MEDIASTACK_URL,
+    feeds: env.FEEDS,
+    languages: [...new Set(env.LANGUAGES)],
+    storiesPerDay: env.STORIES_PER_DAY,
+    llmBaseUrl: env.LLM_BASE_URL,
+    llmApiKey: env.LLM_API_KEY,
+    llmModel: env.LLM_MODEL,
+    llmConcurrency: env.LLM_CONCURRENCY ?? (env.LLM_BASE_URL ? 8 : 1),
+    voicesDir: path.resolve(env.VOICES_DIR ?? path.join(dataDir, 'voices')),
+  };
+}
+
+/** From the environment, and from `.env` in the working directory for what it leaves unset. */
+export function loadSettings(): Settings {
+  const file = existsSync('.env') ? parseEnv(new TextDecoder().decode(readFileSync('.env'))) : {};
+  return parseSettings({ ...file, ...process.env });
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { isoTimeSchema } from '../../../shared/model/time';
+import { profileSchema } from './profile';
+
+export const CODE_LENGTH = 8;
+export const CODE_LIFETIME_MINUTES = 10;
+export const RESEND_AFTER_SECONDS = 60;
+
+export const emailSchema = z
+  .string()
+  .max(254)
+  .trim()
+  .toLowerCase()
+  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./, 'Invalid email address'));
+
+/** Spaces are dropped, as codes are pasted and typed in groups. Any other mistake is simply an incorrect code. */
+export const codeSchema = z
+  .string()
+  .max(32)
+  .overwrite((code) => code.replace(/\s/g, ''));
+
+export const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: isoTimeSchema });
+export type User = z.infer<typeof userSchema>;
+
+export const signInReplySchema = z.object({ token: z.string(), user: userSchema, profile: profileSchema });
+export type SignInReply = z.infer<typeof signInReplySchema>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { categorySchema } from '../../../shared/model/categories';
+import { daySchema, isoTimeSchema } from '../../../shared/model/time';
+import { versionSchema } from './version';
+
+export const versionSummarySchema = versionSchema.pick({
+  id: true,
+  level: true,
+  title: true,
+  wordCount: true,
+  readingMinutes: true,
+});
+export type VersionSummary = z.infer<typeof versionSummarySchema>;
+
+/** A story as listed in one language, with the levels that are ready, easiest first. */
+export const storySchema = z.object({
+  id: z.string(),
+  sourceName: z.string(),
+  sourceUrl: z.string().nullable(),
+  author: z.string().nullable(),
+  licence: z.object({ name: z.string(), url: z.string() }).nullable(),
+  category: categorySchema,
+  publishDate: daySchema,
+  /** When we published it: the age of its edition counts from here. */
+  releasedAt: isoTimeSchema,
+  versions: z.array(versionSummarySchema),
+});
+export type Story = z.infer<typeof storySchema>;
+
+/** Whole days of stories, newest first. While `hasMore`, ask again with the last `publishDate` as `before`. */
+export const storyPageSchema = z.object({ articles: z.array(storySchema), hasMore: z.boolean() });
+export type StoryPage = z.infer<typeof storyPageSchema>;

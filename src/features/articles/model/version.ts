@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { langSchema } from '../../../shared/model/languages';
+import { levelSchema } from '../../../shared/model/levels';
+import { daySchema } from '../../../shared/model/time';
+import { spanSchema, tokenSchema } from '../../../shared/model/tokens';
+
+/** The version's sibling in the reader's native language, paragraph for paragraph. */
+export const translationSchema = z.object({
+  versionId: z.string(),
+  targetLang: langSchema,
+  title: z.string(),
+  paragraphs: z.array(z.string()),
+});
+export type Translation = z.infer<typeof translationSchema>;
+
+export const senseSchema = z.object({ definition: z.string(), example: z.string() });
+export type Sense = z.infer<typeof senseSchema>;
+
+const senseIndexesSchema = z.array(z.int().nullable());
+
+/** `title` and `paragraphs` run parallel to the tokens: an index into `senses`, or null where there is none. */
+export const glossarySchema = z.object({
+  nativeLang: langSchema,
+  senses: z.array(senseSchema),
+  title: senseIndexesSchema,
+  paragraphs: z.array(senseIndexesSchema),
+});
+export type Glossary = z.infer<typeof glossarySchema>;
+
+/** Where a sentence is heard in the audio file. The headline is paragraph -1, sentence 0. */
+export const timingSchema = z.object({
+  paragraph: z.int(),
+  sentence: z.int(),
+  startSeconds: z.number(),
+  endSeconds: z.number(),
+});
+export type Timing = z.infer<typeof timingSchema>;
+
+/** A version's text and tokens never change once published; what is null here may arrive later. */
+export const versionSchema = z.object({
+  id: z.string(),
+  sourceArticleId: z.string(),
+  lang: langSchema,
+  level: levelSchema,
+  title: z.string(),
+  paragraphs: z.array(z.string()),
+  wordCount: z.int(),
+  readingMinutes: z.int(),
+  publishDate: daySchema,
+  titleTokens: z.array(tokenSchema),
+  tokens: z.array(z.array(tokenSchema)),
+  sentences: z.array(z.array(spanSchema)),
+  translation: translationSchema.nullable(),
+  glossary: glossarySchema.nullable(),
+  /** A path on the API's host. */
+  audioUrl: z.string().nullable(),
+  timings: z.array(timingSchema).nullable(),
+});
+export type Version = z.infer<typeof versionSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+/** Universal Dependencies' tags, less punctuation and symbols: tokens are words only. */
+// prettier-ignore
+export const PARTS_OF_SPEECH = [
+  'ADJ', 'ADP', 'ADV', 'AUX', 'CCONJ', 'DET', 'INTJ', 'NOUN', 'NUM', 'PART', 'PRON', 'PROPN', 'SCONJ', 'VERB', 'X',
+] as const;
+export const posSchema = z.enum(PARTS_OF_SPEECH);
+export type Pos = z.infer<typeof posSchema>;
+
+/** `[start, end)` in UTF-16 code units. */
+export const spanSchema = z.tuple([z.int().min(0), z.int().min(0)]);
+export type Span = z.infer<typeof spanSchema>;
+
+export const tokenSchema = z.object({
+  start: z.int(),
+  end: z.int(),
+  lemma: z.string(),
+  pos: posSchema,
+  /** Hiragana or pinyin for the word as written. */
+  reading: z.string().optional(),
+  /** The lemma's reading, where inflection makes it differ from `reading`. */
+  lemmaReading: z.string().optional(),
+  /** On the later part of a split verb: the index of its first part. */
+  head: z.int().optional(),
+});
+export type Token = z.infer<typeof tokenSchema>;
+
+/** The paragraph index that stands for the headline. */
+export const HEADLINE = -1;
+
+/** Indexes of all parts of the word at `index`, in order: more than one for a split verb. */
+export function wordParts(tokens: readonly Token[], index: number): number[] {
+  const head = tokens[index]?.head ?? index;
+  return tokens.flatMap((token, at) => (at === head || token.head === head ? [at] : []));
+}

@@ -1,0 +1,4 @@
+import type { Kysely } from 'kysely';
+import type { Engine } from '../schema';
+
+export async function createNarrationTables(_db: Kysely<unknown>, _engine: Engine): Promise<void> {}

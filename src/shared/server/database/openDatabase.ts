@@ -1,0 +1,58 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import type BetterSqlite3 from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { messageOf, OperatorError } from '../errors';
+import { migrate } from './migrate';
+import type { Db, Engine, Tables } from './schema';
+
+export interface DatabaseLocation {
+  dataDir: string;
+  databaseUrl: string | undefined;
+}
+
+export const engineOf = ({ databaseUrl }: DatabaseLocation): Engine => (databaseUrl ? 'postgres' : 'sqlite');
+
+export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'newsvocab.db');
+
+async function sqliteDialect(dataDir: string): Promise<Dialect> {
+  const { default: Sqlite } = await import('better-sqlite3');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = new Sqlite(sqliteFile(dataDir));
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  // Kysely prepares every query anew, which costs more than running most of ours.
+  const statements = new LRUCache<string, BetterSqlite3.Statement>({
+    max: 300,
+    memoMethod: (sql) => file.prepare(sql),
+  });
+  return new SqliteDialect({ database: { close: () => file.close(), prepare: (sql) => statements.memo(sql) } });
+}
+
+async function postgresDialect(connectionString: string): Promise<Dialect> {
+  const { default: pg } = await import('pg');
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true });
+  // A lost connection fails its own query and is replaced. Unheard, the event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}
+
+/** Opens the database and brings its tables up to date. */
+export async function openDatabase(location: DatabaseLocation): Promise<Db> {
+  const { dataDir, databaseUrl } = location;
+  let db: Db | undefined;
+  try {
+    db = new Kysely<Tables>({ dialect: await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir)) });
+    await migrate(db, engineOf(location));
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof OperatorError) throw error;
+    const where = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
+    throw new OperatorError(`Cannot open the database ${where}: ${messageOf(error)}`);
+  }
+}

@@ -1,0 +1,58 @@
+import type { Db } from './database/schema';
+import { HttpError } from './errors';
+
+export interface Allowance {
+  key: string;
+  limit: number;
+  windowSeconds: number;
+  /** What is counted, for the refusal: "sign-in codes for this address". */
+  what: string;
+}
+
+/** Counts one use, in the database so that every process agrees, and refuses with a 429 past the limit. */
+export async function spendAllowance(db: Db, allowance: Allowance, nowMs: number = Date.now()): Promise<void> {
+  const { key, limit, windowSeconds, what } = allowance;
+  const freshResetMs = nowMs + windowSeconds * 1000;
+  const { used, resetsAtMs } = await db
+    .insertInto('rateLimits')
+    .values({ key, used: 1, resetsAtMs: freshResetMs })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const running = eb('rateLimits.resetsAtMs', '>', nowMs);
+        return {
+          used: eb
+            .case()
+            .when(running)
+            .then(eb('rateLimits.used', '+', 1))
+            .else(eb.ref('excluded.used'))
+            .end(),
+          resetsAtMs: eb
+            .case()
+            .when(running)
+            .then(eb.ref('rateLimits.resetsAtMs'))
+            .else(eb.ref('excluded.resetsAtMs'))
+            .end(),
+        };
+      }),
+    )
+    .returning(['used', 'resetsAtMs'])
+    .executeTakeFirstOrThrow();
+  if (used <= limit) return;
+  const waitSeconds = Math.ceil((resetsAtMs - nowMs) / 1000);
+  const message = `Too many ${what}: the limit is ${limit} in ${windowSeconds} seconds. Try again in ${waitSeconds}.`;
+  throw new HttpError(429, 'rate_limited', message, waitSeconds);
+}
+
+/** Takes back one use, when what was counted ahead turned out not to count. */
+export async function refundAllowance(db: Db, { key }: Allowance): Promise<void> {
+  await db
+    .updateTable('rateLimits')
+    .set((eb) => ({ used: eb('used', '-', 1) }))
+    .where('key', '=', key)
+    .where('used', '>', 0)
+    .execute();
+}
+
+export async function forgetEndedAllowances(db: Db, nowMs: number): Promise<void> {
+  await db.deleteFrom('rateLimits').where('resetsAtMs', '<=', nowMs).execute();
+}
