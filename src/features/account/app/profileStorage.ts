@@ -1,0 +1,40 @@
+import { readValue, writeValue } from '../../../shared/app/database/keyValues';
+import { enqueue } from '../../../shared/app/database/outbox';
+import type { LocalDatabase, Reader, Transaction } from '../../../shared/app/database/types';
+import { languagesClash, newProfile, profileChangeSchema, type Profile, type ProfileChange } from '../model/profile';
+
+export const SETTINGS = profileChangeSchema.keyof().options;
+
+export const loadProfile = async (reader: Reader): Promise<Profile> => ({
+  ...newProfile(reader.userId),
+  ...(await readValue<Profile>(reader, 'profile')),
+});
+
+async function storeProfile(transaction: Transaction, profile: Profile): Promise<void> {
+  await writeValue(transaction, 'profile', profile);
+  transaction.touch('profile');
+}
+
+/** Applies settings at once, online or not, and queues those that differ. */
+export const changeProfile = (db: LocalDatabase, input: ProfileChange): Promise<Profile> =>
+  db.write(async (transaction) => {
+    const change = profileChangeSchema.parse(input);
+    const before = await loadProfile(transaction);
+    const changed = SETTINGS.filter((setting) => change[setting] !== undefined && change[setting] !== before[setting]);
+    if (changed.length === 0) return before;
+    const profile = { ...before, ...Object.fromEntries(changed.map((setting) => [setting, change[setting]])) };
+    if (languagesClash(profile)) throw new Error('The study language and the native language must differ.');
+    await storeProfile(transaction, profile);
+    // The languages travel as a pair: merged one by one with another device's, they could end up the same.
+    const pair = changed.includes('studyLang') || changed.includes('nativeLang') ? ['studyLang', 'nativeLang'] : [];
+    await enqueue(transaction, 'setting', [...new Set([...changed, ...pair])]);
+    return profile;
+  });
+
+/** Takes the server's profile, except for settings that were changed here and still wait. */
+export async function acceptProfile(transaction: Transaction, fromServer: Profile): Promise<void> {
+  const before = await loadProfile(transaction);
+  const waiting = await transaction.all<{ id: keyof Profile }>("SELECT id FROM outbox WHERE kind = 'setting'");
+  const profile = { ...fromServer, ...Object.fromEntries(waiting.map(({ id }) => [id, before[id]])) };
+  if (SETTINGS.some((setting) => profile[setting] !== before[setting])) await storeProfile(transaction, profile);
+}

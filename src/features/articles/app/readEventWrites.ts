@@ -1,0 +1,28 @@
+import { v7 as uuidV7 } from 'uuid';
+import { insertRows } from '../../../shared/app/database/bulk';
+import { enqueue } from '../../../shared/app/database/outbox';
+import type { LocalDatabase, Transaction } from '../../../shared/app/database/types';
+import { localDay, toIsoTime } from '../../../shared/model/time';
+import type { ReadEvent } from '../model/readEvent';
+
+export type StoredReadEvent = Omit<ReadEvent, 'userId'>;
+
+const COLUMNS = ['id', 'versionId', 'storyId', 'finishedAt', 'day'] as const;
+
+export async function storeReadEvents(transaction: Transaction, events: readonly StoredReadEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  const retime = 'DO UPDATE SET finishedAt = excluded.finishedAt, day = excluded.day';
+  await insertRows(transaction, 'readEvents', COLUMNS, events, retime);
+  transaction.touch('reads');
+}
+
+/** Records a story once a day: reading it again tomorrow counts towards the streak. */
+export const markRead = (db: LocalDatabase, read: Pick<ReadEvent, 'versionId' | 'storyId'>): Promise<void> =>
+  db.write(async (transaction) => {
+    const nowMs = db.nowMs();
+    const event = { ...read, id: uuidV7({ msecs: nowMs }), finishedAt: toIsoTime(nowMs), day: localDay(nowMs) };
+    if (await transaction.first('SELECT 1 FROM readEvents WHERE storyId = ? AND day = ?', [read.storyId, event.day]))
+      return;
+    await storeReadEvents(transaction, [event]);
+    await enqueue(transaction, 'readEvent', [event.id]);
+  });

@@ -1,0 +1,54 @@
+import { enqueue } from '../../../shared/app/database/outbox';
+import type { LocalDatabase, Transaction } from '../../../shared/app/database/types';
+import { cardContentSchema, cardIdOf, savedWordSchema, type Card, type SavedWord } from '../model/card';
+import { edited, newCard, revived, withDeleted, withLookedUp, withMeaning, type CardEdit } from '../model/cardChanges';
+import { loadCard, requireCard, storeCards } from './cardTable';
+
+async function keep(transaction: Transaction, card: Card): Promise<Card> {
+  // What the server would refuse is refused here, while the learner still has the text.
+  cardContentSchema.parse(card);
+  await storeCards(transaction, [card]);
+  await enqueue(transaction, 'card', [card.id]);
+  return card;
+}
+
+const change = (db: LocalDatabase, id: string, apply: (card: Card, nowMs: number) => Card): Promise<Card> =>
+  db.write(async (transaction) => {
+    const card = await requireCard(transaction, id);
+    const changed = apply(card, db.nowMs());
+    return changed === card ? card : keep(transaction, changed);
+  });
+
+/** A word that is in the deck already gives its card, unchanged. */
+export const saveCard = (db: LocalDatabase, input: SavedWord): Promise<Card> =>
+  db.write(async (transaction) => {
+    const word = savedWordSchema.parse(input);
+    const known = await loadCard(transaction, cardIdOf(db.userId, word.lang, word.lemma));
+    if (!known) return keep(transaction, newCard(db.userId, word, db.nowMs()));
+    if (!known.deleted) return known;
+    const last = await transaction.first<{ reviewedAt: string | null }>(
+      'SELECT max(reviewedAt) AS reviewedAt FROM reviewLogs WHERE cardId = ?',
+      [known.id],
+    );
+    return keep(transaction, revived(known, word, last?.reviewedAt ?? null, db.nowMs()));
+  });
+
+/** Pass only the fields that the learner changed, so that another device's edit of the other one stands. */
+export const editCard = (db: LocalDatabase, id: string, edit: CardEdit): Promise<Card> =>
+  change(db, id, (card, nowMs) => edited(card, edit, nowMs));
+
+export const addMeaning = (db: LocalDatabase, id: string, meaning: string): Promise<Card> =>
+  change(db, id, (card, nowMs) => withMeaning(card, meaning, nowMs));
+
+/** Does nothing if the card has a definition by now. */
+export const fillDefinition = (
+  db: LocalDatabase,
+  id: string,
+  sense: Pick<Card, 'definition' | 'example'>,
+): Promise<Card> => change(db, id, (card) => withLookedUp(card, sense));
+
+export const deleteCard = (db: LocalDatabase, id: string): Promise<Card> =>
+  change(db, id, (card, nowMs) => withDeleted(card, true, nowMs));
+
+export const undoCardDeletion = (db: LocalDatabase, id: string): Promise<Card> =>
+  change(db, id, (card, nowMs) => withDeleted(card, false, nowMs));

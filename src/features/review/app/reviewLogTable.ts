@@ -1,0 +1,17 @@
+import { IN_LIST, insertRows } from '../../../shared/app/database/bulk';
+import type { Reader, Transaction } from '../../../shared/app/database/types';
+import { reviewLogSchema, type ReviewLog } from '../model/reviewLog';
+
+const COLUMNS = reviewLogSchema.keyof().options;
+
+export const loadLogsOfCards = (reader: Reader, cardIds: readonly string[]): Promise<ReviewLog[]> =>
+  reader.all(`SELECT * FROM reviewLogs WHERE cardId ${IN_LIST}`, [JSON.stringify(cardIds)]);
+
+/** A known log takes only the new time, which the server may have moved back from the future. */
+export async function storeReviewLogs(transaction: Transaction, logs: readonly ReviewLog[]): Promise<void> {
+  if (logs.length === 0) return;
+  const retime = `DO UPDATE SET reviewedAt = excluded.reviewedAt, day = excluded.day
+    WHERE reviewedAt <> excluded.reviewedAt OR day <> excluded.day`;
+  await insertRows(transaction, 'reviewLogs', COLUMNS, logs, retime);
+  transaction.touch('reviews');
+}

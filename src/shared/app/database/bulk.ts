@@ -1,0 +1,21 @@
+import type { SqlValue } from './connection';
+import type { Transaction } from './types';
+
+// Each call to SQLite crosses to another thread, so many values travel as one JSON parameter.
+
+/** Follows a column: `id ${IN_LIST}`, with `JSON.stringify(ids)` as its parameter. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export async function insertRows<Column extends string>(
+  transaction: Transaction,
+  table: string,
+  columns: readonly Column[],
+  rows: readonly Record<Column, SqlValue>[],
+  onConflict: string,
+): Promise<void> {
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  await transaction.run(
+    `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true ON CONFLICT ${onConflict}`,
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+  );
+}

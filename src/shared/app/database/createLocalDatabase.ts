@@ -1,0 +1,85 @@
+import { inTransaction, type Connection } from './connection';
+import { readValue, writeValue } from './keyValues';
+import { migrate } from './migrate';
+import type { ChangeListener, LocalDatabase, Reader, Topic, Transaction } from './types';
+
+export interface Device {
+  connection: Connection;
+  removeFile(): Promise<void>;
+  clockMs(): number;
+}
+
+// Without an exclusive lock a write-ahead log needs shared memory, which the browser's SQLite lacks.
+const SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 8192;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;
+`;
+
+/** Smaller differences are the network's delay. */
+const CLOCK_TOLERANCE_MS = 2000;
+
+export async function createLocalDatabase(userId: string, device: Device): Promise<LocalDatabase> {
+  const { connection } = device;
+  const reader: Reader = {
+    userId,
+    all: (sql, params = []) => connection.getAllAsync(sql, params),
+    first: (sql, params = []) => connection.getFirstAsync(sql, params),
+  };
+  let clockOffsetMs: number;
+  try {
+    await connection.execAsync(SETTINGS);
+    await migrate(connection);
+    clockOffsetMs = (await readValue<number>(reader, 'clockOffsetMs')) ?? 0;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  // There is one connection, so reads take their turn too: they would otherwise see half of a write.
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  let closing: Promise<void> | undefined;
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (closing) return Promise.reject(new Error('The database is closed.'));
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+  const close = (): Promise<void> => (closing ??= inTurn(() => connection.closeAsync()));
+
+  const listeners = new Set<ChangeListener>();
+  const write: LocalDatabase['write'] = async (work, origin = 'local') => {
+    const touched = new Set<Topic>();
+    const transaction: Transaction = {
+      ...reader,
+      run: async (sql, params = []) => void (await connection.runAsync(sql, params)),
+      touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
+    };
+    const result = await inTurn(() => inTransaction(connection, () => work(transaction)));
+    if (touched.size > 0) listeners.forEach((listener) => listener([...touched], origin));
+    return result;
+  };
+
+  return {
+    userId,
+    all: (sql, params) => inTurn(() => reader.all(sql, params)),
+    first: (sql, params) => inTurn(() => reader.first(sql, params)),
+    write,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    nowMs: () => device.clockMs() + clockOffsetMs,
+    async correctClock(serverTimeMs) {
+      const offsetMs = serverTimeMs - device.clockMs();
+      if (Math.abs(offsetMs - clockOffsetMs) < CLOCK_TOLERANCE_MS) return;
+      clockOffsetMs = Math.abs(offsetMs) < CLOCK_TOLERANCE_MS ? 0 : offsetMs;
+      await write((transaction) => writeValue(transaction, 'clockOffsetMs', clockOffsetMs), 'sync');
+    },
+    close,
+    erase: () => close().then(() => device.removeFile()),
+  };
+}

@@ -1,0 +1,9 @@
+import type { Reader, Transaction } from './types';
+
+export async function readValue<Value>(reader: Reader, key: string): Promise<Value | null> {
+  const row = await reader.first<{ value: string }>('SELECT value FROM keyValues WHERE key = ?', [key]);
+  return row && (JSON.parse(row.value) as Value);
+}
+
+export const writeValue = (transaction: Transaction, key: string, value: unknown): Promise<void> =>
+  transaction.run('INSERT OR REPLACE INTO keyValues VALUES (?, ?)', [key, JSON.stringify(value)]);

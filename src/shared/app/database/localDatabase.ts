@@ -1,0 +1,15 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { createLocalDatabase } from './createLocalDatabase';
+import type { LocalDatabase } from './types';
+
+export type { LocalDatabase, Origin, Reader, Topic, Transaction } from './types';
+
+/** Each learner has a file of their own, so two accounts on one device never meet. */
+export async function openLocalDatabase(userId: string): Promise<LocalDatabase> {
+  const name = `${userId}.db`;
+  return createLocalDatabase(userId, {
+    connection: await openDatabaseAsync(name),
+    removeFile: () => deleteDatabaseAsync(name),
+    clockMs: () => Date.now(),
+  });
+}

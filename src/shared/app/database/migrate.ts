@@ -1,0 +1,15 @@
+import { inTransaction, type Connection } from './connection';
+import { LEARNING_TABLES } from './migrations/learning';
+import { STORY_CACHE_TABLES } from './migrations/storyCache';
+
+/** `user_version` counts how many have run. A released migration never changes: add a later one. */
+const MIGRATIONS = [LEARNING_TABLES, STORY_CACHE_TABLES];
+
+export async function migrate(connection: Connection): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const applied = row?.user_version ?? 0;
+  if (applied > MIGRATIONS.length) throw new Error('The data on this device was written by a newer release.');
+  if (applied === MIGRATIONS.length) return;
+  const pending = [...MIGRATIONS.slice(applied), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  await inTransaction(connection, () => connection.execAsync(pending.join(';\n')));
+}

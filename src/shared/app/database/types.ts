@@ -1,0 +1,31 @@
+import type { SqlValue } from './connection';
+
+export type Topic = 'cards' | 'reviews' | 'reads' | 'profile' | 'outbox' | 'stories';
+export type Origin = 'local' | 'sync';
+export type ChangeListener = (topics: Topic[], origin: Origin) => void;
+
+/** The database, or a transaction on it. */
+export interface Reader {
+  readonly userId: string;
+  all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  first<Row>(sql: string, params?: SqlValue[]): Promise<Row | null>;
+}
+
+export interface Transaction extends Reader {
+  run(sql: string, params?: SqlValue[]): Promise<void>;
+  /** Names what has changed, for the listeners. */
+  touch(...topics: Topic[]): void;
+}
+
+export interface LocalDatabase extends Reader {
+  /** Runs `work` alone and as a whole. Inside it use only the transaction: the database would wait for ever. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>, origin?: Origin): Promise<Result>;
+  /** Hears of each committed write that touched a topic. */
+  onChange(listener: ChangeListener): () => void;
+  /** The device's time, corrected by the server's. */
+  nowMs(): number;
+  correctClock(serverTimeMs: number): Promise<void>;
+  close(): Promise<void>;
+  /** Closes the database and removes it from the device. */
+  erase(): Promise<void>;
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { createLocalDatabase } from '../../src/shared/app/database/createLocalDatabase';
+
+/** The phone's database on better-sqlite3, for tests and benchmarks that run without React Native. */
+export function openTestDatabase({ userId = randomUUID(), file = ':memory:', clockMs = () => Date.now() } = {}) {
+  const sqlite = new Sqlite(file);
+  const statements = new Map();
+  const prepare = (sql) => statements.get(sql) ?? statements.set(sql, sqlite.prepare(sql)).get(sql);
+  const connection = {
+    execAsync: async (sql) => void sqlite.exec(sql),
+    runAsync: async (sql, params) => prepare(sql).run(...bind(sql, params)),
+    getAllAsync: async (sql, params) => prepare(sql).all(...bind(sql, params)),
+    getFirstAsync: async (sql, params) => prepare(sql).get(...bind(sql, params)) ?? null,
+    closeAsync: async () => void sqlite.close(),
+  };
+  return createLocalDatabase(userId, { connection, clockMs, removeFile: async () => rmSync(file, { force: true }) });
+}
+
+/** better-sqlite3 takes `?1` for a name, and binds every number as a real; expo-sqlite does neither. */
+export function bind(sql, params) {
+  const values = params.map((value) => (Number.isInteger(value) ? BigInt(value) : value));
+  return /\?\d/.test(sql) ? [Object.fromEntries(values.map((value, index) => [index + 1, value]))] : values;
+}
