@@ -1,0 +1,19 @@
+// Joiners stay, because Hindi and Arabic spell with them.
+const INVISIBLE = /(?![\s\u200c\u200d])[\p{Cc}\p{Cf}]|\ufeff/gu;
+export const UNSPACED_LETTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/gu;
+export const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+const UNSPACED_LETTERS_PER_WORD = 1.7;
+
+/** One line of text, the same however it was spaced, accented or padded with invisible characters. */
+export const cleanLine = (text: string): string =>
+  text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+
+/** An estimate that serves every script, before the language is known. */
+export function countWords(paragraphs: readonly string[]): number {
+  const text = paragraphs.join(' ');
+  const unspaced = text.match(UNSPACED_LETTER)?.length ?? 0;
+  const spaced = text.replace(UNSPACED_LETTER, ' ').match(WORD)?.length ?? 0;
+  return spaced + Math.round(unspaced / UNSPACED_LETTERS_PER_WORD);
+}
+
+export const endsSentence = (line: string): boolean => /[.!?…。！？؟।][\s"'“”‘’«»)）」』]{0,4}$/u.test(line);

@@ -1,0 +1,46 @@
+import type { Candidate } from './candidate';
+import { cleanLine, endsSentence } from './plainText';
+import { textKey } from './storyKey';
+
+const UNSPACED_BREAK = /(?<=[\u3000-\u9fff\uff00-\uffef])\n(?=[\u3000-\u9fff\uff00-\uffef])/g;
+/** Editors wrap at about 80 columns: a longer line was not broken by one. */
+const MAX_WRAPPED_CHARS = 120;
+
+/** A block between blank lines is one paragraph wrapped by an editor, or else has a paragraph on each line. */
+function paragraphsOfBlock(block: string): string[] {
+  const lines = block.split('\n');
+  const brokenMidSentence = lines.slice(0, -1).filter((line) => !endsSentence(line)).length;
+  const isWrapped =
+    lines.every((line) => line.length <= MAX_WRAPPED_CHARS) && brokenMidSentence * 2 >= lines.length - 1;
+  return isWrapped ? [block.replace(UNSPACED_BREAK, '').replaceAll('\n', ' ')] : lines;
+}
+
+/** A story whose first line is its headline. */
+export function readTextFile(text: string): Candidate {
+  const [headline = '', ...lines] = text
+    .split(/\r*\n|[\r\u0085\u2028\u2029]/)
+    .map(cleanLine)
+    .join('\n')
+    .trim()
+    .split('\n');
+  const title = headline.replace(/^#+ /, '');
+  const paragraphs = lines
+    .join('\n')
+    .split(/\n{2,}/)
+    .flatMap((block) => paragraphsOfBlock(block.trim()))
+    .filter((paragraph) => /[\p{L}\p{N}]/u.test(paragraph));
+  return {
+    key: textKey(title, paragraphs),
+    title,
+    paragraphs,
+    extent: 'whole',
+    category: 'general',
+    sourceName: 'Editor',
+    sourceUrl: null,
+    author: null,
+    licence: null,
+    publishedAt: null,
+    refusal: null,
+    isNamed: true,
+  };
+}
