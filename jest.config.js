@@ -14,6 +14,8 @@ const inNode = (displayName, testMatch) => ({
   displayName,
   testMatch,
   testEnvironment: 'node',
+  // It offers itself to `import` only.
+  moduleNameMapper: { '^eld/extrasmall$': '<rootDir>/node_modules/eld/src/entries/static.extrasmall.js' },
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
   transform: { '\\.(tsx?|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: compiling(esmPackages.map((name) => `${name}/`)),
