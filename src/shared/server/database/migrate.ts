@@ -9,20 +9,16 @@ import type { Db, Engine } from './schema';
 /** A released migration never changes: add a later one. */
 export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '0001-accounts': { up: createAccountTables },
-  '0002-learning': { up: (db) => createLearningTables(db, engine) },
-  '0003-stories': { up: (db) => createStoryTables(db, engine) },
+  '0002-learning': { up: createLearningTables },
+  '0003-stories': { up: createStoryTables },
   '0004-narration': { up: (db) => createNarrationTables(db, engine) },
 });
 
 export async function migrate(db: Db, engine: Engine): Promise<void> {
-  const migrations = migrationsFor(engine);
-  const migrateOn = async (handle: Db): Promise<void> => {
-    const provider = { getMigrations: async () => migrations };
-    const { error } = await new Migrator({ db: handle, provider }).migrateToLatest();
-    if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-      throw new OperatorError('The database was written by a newer release. Upgrade newsvocab to open it.');
-    }
-    if (error) throw error;
-  };
-  await migrateOn(db);
+  const provider = { getMigrations: async () => migrationsFor(engine) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new OperatorError('The database was written by a newer release. Upgrade newsvocab to open it.');
+  }
+  if (error) throw error;
 }

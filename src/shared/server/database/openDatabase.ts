@@ -23,6 +23,7 @@ async function sqliteDialect(dataDir: string): Promise<Dialect> {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
   // Kysely prepares every query anew, which costs more than running most of ours.
   const statements = new LRUCache<string, BetterSqlite3.Statement>({
     max: 300,

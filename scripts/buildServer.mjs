@@ -1,0 +1,13 @@
+import { build } from 'esbuild';
+
+await build({
+  entryPoints: { newsvocab: 'src/config/server/main.ts' },
+  outdir: 'dist/server',
+  bundle: true,
+  packages: 'external',
+  external: ['newsvocab/package.json'],
+  platform: 'node',
+  format: 'cjs',
+  target: 'node20',
+  logLevel: 'warning',
+});

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Db } from '../../../shared/server/database/schema';
+import type { Routes } from '../../../shared/server/routes';
+import { isOnboarded, profileChangeSchema, profileSchema } from '../model/profile';
+import { changeProfile, loadProfile } from './profiles';
+import { endSession } from './sessions';
+import { deleteUser } from './users';
+
+interface AccountNeeds {
+  db: Db;
+  secret: string;
+  onLanguagesChosen: () => void;
+}
+
+const noContent = { 204: z.undefined() };
+
+export function accountRoutes({ db, secret, onLanguagesChosen }: AccountNeeds): Routes {
+  return async (server) => {
+    server.get(
+      '/profile',
+      { schema: { summary: "The learner's settings", response: { 200: profileSchema } } },
+      (request) => loadProfile(db, request.userId),
+    );
+
+    server.put(
+      '/profile',
+      { schema: { summary: 'Change the given settings', body: profileChangeSchema, response: { 200: profileSchema } } },
+      async ({ userId, body }) => {
+        const profile = await changeProfile(db, userId, body);
+        if ((body.studyLang ?? body.nativeLang) && isOnboarded(profile)) onLanguagesChosen();
+        return profile;
+      },
+    );
+
+    server.post(
+      '/auth/sign-out',
+      { schema: { summary: 'End this session', response: noContent } },
+      async (request, reply) => {
+        await endSession(db, request);
+        return reply.code(204).send();
+      },
+    );
+
+    server.delete(
+      '/account',
+      { schema: { summary: 'Delete the account and all its data', response: noContent } },
+      async (request, reply) => {
+        await deleteUser(db, secret, request.userId);
+        return reply.code(204).send();
+      },
+    );
+  };
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { toIsoTime } from '../../../shared/model/time';
+import type { Db } from '../../../shared/server/database/schema';
+import type { User } from '../model/signIn';
+import { keyedHash } from './codes';
+import { createProfile } from './profiles';
+
+export async function findOrCreateUser(db: Db, email: string, nowMs: number): Promise<User> {
+  const known = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  if (known) return known;
+  const user = { id: randomUUID(), email, createdAt: toIsoTime(nowMs) };
+  await db.insertInto('users').values(user).execute();
+  await createProfile(db, user.id);
+  return user;
+}
+
+/** The learner's own tables follow the user row by cascade. Sessions stay, with no user, to tell other devices. */
+export function deleteUser(db: Db, secret: string, userId: string): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const user = await transaction.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
+    if (!user) return;
+    const addressHash = keyedHash(secret, user.email);
+    await transaction.deleteFrom('signInCodes').where('addressHash', '=', addressHash).execute();
+    await transaction
+      .deleteFrom('rateLimits')
+      .where((eb) => eb.or([userId, addressHash].map((owner) => eb('key', 'like', `%${owner}%`))))
+      .execute();
+  });
+}
