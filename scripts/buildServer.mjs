@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: { newsvocab: 'src/config/server/main.ts' },
+  entryPoints: { newsvocab: 'src/config/server/main.ts', speechProcess: 'src/features/audio/server/speechProcess.ts' },
   outdir: 'dist/server',
   bundle: true,
   packages: 'external',

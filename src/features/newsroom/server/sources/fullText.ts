@@ -7,11 +7,17 @@ import { readPage } from './readPage';
 import type { RobotsCheck } from './robots';
 import { requireSuccess, type WebClient } from './webClient';
 
+/** Publishers' own pages carry the odd broken character; a wrong encoding breaks many more. */
+const STRAY_CHARACTER_SHARE = 0.003;
+
 /** Why this text is unfit to be rewritten, or null. */
 export function textFault({ title, paragraphs, extent, isNamed, sourceUrl }: Candidate): string | null {
   const words = countWords(paragraphs);
-  const minWords = isNamed && !sourceUrl ? MIN_FILE_WORDS : MIN_WORDS;
-  if ([title, ...paragraphs].some((text) => text.includes('\ufffd')))
+  const isFile = isNamed && !sourceUrl;
+  const minWords = isFile ? MIN_FILE_WORDS : MIN_WORDS;
+  const text = [title, ...paragraphs].join(' ');
+  const unreadable = text.split('\ufffd').length - 1;
+  if (unreadable > (isFile ? 0 : text.length * STRAY_CHARACTER_SHARE))
     return 'some characters cannot be read: the text is neither in UTF-8 nor in an encoding that it declares';
   if (!title) return 'it has no headline';
   if (title.length > MAX_TITLE_CHARS) return `the headline (a file's first line) is over ${MAX_TITLE_CHARS} characters`;

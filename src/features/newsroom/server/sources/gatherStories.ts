@@ -4,9 +4,10 @@ import { chooseStories, placesLeft, type Search, type Verdict } from './chooseSt
 import { type KnownStory, startEdition } from './edition';
 import { withFullText } from './fullText';
 import { SEARCH_TIMEOUT_MS } from './limits';
-import { configuredSources, namedSource, type Source, type SourceSettings } from './listSources';
+import { configuredSources, namedSource, type Source } from './listSources';
 import { cleanLine } from './plainText';
 import { createRobotsCheck } from './robots';
+import type { SourceSettings } from './sourceSettings';
 import type { SourceStory } from './sourceStory';
 import { createWebClient } from './webClient';
 

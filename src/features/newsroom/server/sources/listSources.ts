@@ -1,18 +1,11 @@
-import type { Lang } from '../../../../shared/model/languages';
 import type { Listing } from './candidate';
-import { listMediastack, type MediastackAccess } from './mediastack';
+import { listMediastack } from './mediastack';
 import { kindOf, loadFile, readDocument } from './readDocument';
 import { readFeed } from './readFeed';
 import type { RobotsCheck } from './robots';
+import type { SourceSettings } from './sourceSettings';
 import { storyKey } from './storyKey';
 import { requireSuccess, type WebClient, webUrl } from './webClient';
-
-export interface SourceSettings {
-  feeds: readonly string[];
-  mediastack: MediastackAccess | null;
-  /** What Mediastack is asked for. */
-  languages: readonly Lang[];
-}
 
 export interface Source {
   /** Safe to log: without the query and the password, where keys are kept. */

@@ -1,1 +1,12 @@
-export type NarrationTables = object;
+export interface NarrationTables {
+  narrations: {
+    versionId: string;
+    /** A digest of the audio, so that an address always means the same bytes. */
+    fileId: string;
+    createdAtMs: number;
+    /** JSON. */
+    timings: string;
+    sizeBytes: number;
+    mp3: Buffer;
+  };
+}
