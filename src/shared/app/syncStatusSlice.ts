@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ChangeKind } from './database/outbox';
+import type { ChangeKind } from '../model/changeKinds';
 
 export interface RefusedChange {
   kind: ChangeKind;

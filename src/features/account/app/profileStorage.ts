@@ -10,7 +10,7 @@ export const loadProfile = async (reader: Reader): Promise<Profile> => ({
   ...(await readValue<Profile>(reader, 'profile')),
 });
 
-async function storeProfile(transaction: Transaction, profile: Profile): Promise<void> {
+export async function storeProfile(transaction: Transaction, profile: Profile): Promise<void> {
   await writeValue(transaction, 'profile', profile);
   transaction.touch('profile');
 }

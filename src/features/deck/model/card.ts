@@ -19,7 +19,7 @@ export const UNEDITED = toIsoTime(0);
 /** What a save takes from the text. */
 export const savedWordSchema = z.object({
   lang: langSchema,
-  lemma: storedTextSchema(MAX_WORD_LENGTH),
+  lemma: storedTextSchema(MAX_WORD_LENGTH).refine((lemma) => wordKey('en', lemma) !== '', 'must not be blank'),
   surface: storedTextSchema(MAX_WORD_LENGTH),
   pos: posSchema.nullable(),
   /** The lemma's reading. */
@@ -37,8 +37,13 @@ export const savedWordSchema = z.object({
 });
 export type SavedWord = z.infer<typeof savedWordSchema>;
 
-const stampsSchema = z.object({ definition: storedTimeSchema, note: storedTimeSchema, deleted: storedTimeSchema });
+export const stampsSchema = z.object({
+  definition: storedTimeSchema,
+  note: storedTimeSchema,
+  deleted: storedTimeSchema,
+});
 export type Stamps = z.infer<typeof stampsSchema>;
+export const STAMPED_FIELDS = stampsSchema.keyof().options;
 
 /** The part of a card that devices change and merge. */
 export const cardContentSchema = savedWordSchema.extend({

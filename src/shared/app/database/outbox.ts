@@ -1,8 +1,6 @@
+import type { ChangeKind } from '../../model/changeKinds';
 import { insertRows } from './bulk';
 import type { Transaction } from './types';
-
-/** A setting's id is its field in the profile. */
-export type ChangeKind = 'card' | 'reviewLog' | 'readEvent' | 'setting';
 
 /** Queues things for upload, in the transaction that changes them. A refused one gets another try. */
 export async function enqueue(transaction: Transaction, kind: ChangeKind, ids: readonly string[]): Promise<void> {

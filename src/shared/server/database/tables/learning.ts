@@ -1,1 +1,19 @@
-export type LearningTables = object;
+import type { RecordKind } from '../../../model/changeKinds';
+
+export interface LearningTables {
+  /** Cards, review logs and read events, as the JSON that devices receive. */
+  learningRecords: {
+    userId: string;
+    kind: RecordKind;
+    id: string;
+    /** The learner's counter when the record was last written. */
+    seq: number;
+    /** On a card and on its review logs. */
+    cardId: string | null;
+    json: string;
+  };
+  /** A random mark for each write, by the counter after it. A restored backup lacks the later ones. */
+  syncMarks: { userId: string; seq: number; mark: string };
+  /** Ids that a client made up for cards, which its review logs go on using. */
+  cardAliases: { userId: string; alias: string; cardId: string };
+}

@@ -1,0 +1,52 @@
+import { readValue, writeValue } from '../../../shared/app/database/keyValues';
+import type { Reader, Transaction } from '../../../shared/app/database/types';
+import { acceptProfile } from '../../account/app/profileStorage';
+import { storeReadEvents } from '../../articles/app/readEventWrites';
+import { loadCards, storeCards } from '../../deck/app/cardTable';
+import type { Card, CardContent } from '../../deck/model/card';
+import { loadLogsOfCards, storeReviewLogs } from '../../review/app/reviewLogTable';
+import { replayed } from '../../review/model/replay';
+import type { ReviewLog } from '../../review/model/reviewLog';
+import { mergeCards } from '../model/mergeCards';
+import type { SyncReply } from '../model/protocol';
+import { enqueueEverything, loadUnsettledCardIds, settleBatch, type Batch } from './waitingChanges';
+
+interface Bookmark {
+  since: string | null;
+  lastSyncedAt: string | null;
+}
+
+export const loadBookmark = async (reader: Reader): Promise<Bookmark> =>
+  (await readValue<Bookmark>(reader, 'syncBookmark')) ?? { since: null, lastSyncedAt: null };
+
+/** Each card merged with this device's copy, and replayed over this device's logs. */
+export async function mergedWithOwn(reader: Reader, cards: CardContent[]): Promise<Card[]> {
+  if (cards.length === 0) return [];
+  const ids = cards.map(({ id }) => id);
+  const ownCards = new Map((await loadCards(reader, ids)).map((card) => [card.id, card]));
+  const ownLogs = new Map<string, ReviewLog[]>(ids.map((id) => [id, []]));
+  for (const log of await loadLogsOfCards(reader, ids)) ownLogs.get(log.cardId)?.push(log);
+  return cards.map((card) => replayed(mergeCards(ownCards.get(card.id) ?? card, card), ownLogs.get(card.id) ?? []));
+}
+
+export async function applyReply(
+  transaction: Transaction,
+  sent: Batch,
+  reply: SyncReply,
+  bookmark: Bookmark,
+): Promise<void> {
+  if (reply.reset) await enqueueEverything(transaction);
+  else await settleBatch(transaction, sent, reply.rejected);
+
+  await storeReviewLogs(transaction, reply.reviewLogs);
+  await storeReadEvents(transaction, reply.readEvents);
+  // Where nothing waits, the server's card already holds all that this device knows.
+  const unsettled = reply.cards.length > 0 ? await loadUnsettledCardIds(transaction) : new Set();
+  const merged = await mergedWithOwn(
+    transaction,
+    reply.cards.filter(({ id }) => unsettled.has(id)),
+  );
+  await storeCards(transaction, [...reply.cards.filter(({ id }) => !unsettled.has(id)), ...merged]);
+  await acceptProfile(transaction, reply.profile);
+  await writeValue(transaction, 'syncBookmark', bookmark);
+}

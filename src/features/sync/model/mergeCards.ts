@@ -1,0 +1,53 @@
+import { latestStamp, UNEDITED, type CardContent, type Stamps } from '../../deck/model/card';
+
+type Rank = (string | number)[];
+
+function higher(a: CardContent, b: CardContent, rankOf: (card: CardContent) => Rank): CardContent {
+  const [rankA, rankB] = [rankOf(a), rankOf(b)];
+  const deciding = rankA.findIndex((part, index) => part !== rankB[index]);
+  return (rankA[deciding] ?? 0) < (rankB[deciding] ?? 0) ? b : a;
+}
+
+/** The latest revival, then the earliest save. Ties go by value, where something always beats nothing. */
+const rankOfSave = (card: CardContent): Rank => [
+  card.resetAt ?? '',
+  -Date.parse(card.createdAt),
+  card.contextSentence,
+  card.surface,
+  card.lemma,
+  card.blanks.join(),
+  card.pos ?? '',
+  card.reading ?? '',
+  card.sourceVersionId ?? '',
+  card.paragraphIndex ?? -Infinity,
+  card.tokenIndex ?? -Infinity,
+  card.example,
+];
+
+const rankOfField = (field: keyof Stamps) => (card: CardContent) => [card.stamps[field], String(card[field])];
+
+/** A definition that nobody has edited belongs with the sentence that it was saved from. */
+const rankOfDefinition = (card: CardContent): Rank => [
+  card.stamps.definition,
+  ...(card.stamps.definition === UNEDITED ? rankOfSave(card) : []),
+  card.definition,
+];
+
+/**
+ * Last write wins, field by field. Each part is a maximum, so copies merged in any order, any number of times,
+ * give the same card. The schedule is not merged: replay it afterwards.
+ */
+export function mergeCards(a: CardContent, b: CardContent): CardContent {
+  const defined = higher(a, b, rankOfDefinition);
+  const noted = higher(a, b, rankOfField('note'));
+  const removed = higher(a, b, rankOfField('deleted'));
+  const stamps = { definition: defined.stamps.definition, note: noted.stamps.note, deleted: removed.stamps.deleted };
+  return {
+    ...higher(a, b, rankOfSave),
+    definition: defined.definition,
+    note: noted.note,
+    deleted: removed.deleted,
+    stamps,
+    updatedAt: latestStamp(stamps),
+  };
+}

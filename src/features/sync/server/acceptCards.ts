@@ -1,0 +1,141 @@
+import { isDeepStrictEqual } from 'node:util';
+import { cardIdOf, latestStamp, STAMPED_FIELDS, type Card, type CardContent } from '../../deck/model/card';
+import { replayed } from '../../review/model/replay';
+import type { ReviewLog } from '../../review/model/reviewLog';
+import { mergeCards } from '../model/mergeCards';
+import {
+  sentCardSchema,
+  sentReviewLogSchema,
+  type SentCard,
+  type SentReviewLog,
+  type SyncRequest,
+} from '../model/protocol';
+import { loadAliases, loadByCard, loadById, storeAliases, type NewRecord } from './records';
+import { clamped, validRows, type Upload } from './upload';
+
+interface History {
+  stored?: Card;
+  card: CardContent;
+  logs: ReviewLog[];
+  hasNewLogs?: boolean;
+}
+
+function completeCard(userId: string, id: string, sent: SentCard, known: CardContent | undefined): CardContent {
+  const { updatedAt } = sent;
+  const stamps = { definition: updatedAt, note: updatedAt, deleted: updatedAt, ...sent.stamps };
+  // A client that knows nothing of stamps may hand them back as it got them, and mark its edit by `updatedAt` alone.
+  const unstampedEdit = updatedAt > latestStamp(stamps);
+  for (const field of STAMPED_FIELDS) {
+    const edited = known && sent[field] !== known[field] && stamps[field] === known.stamps[field];
+    if (unstampedEdit && edited) stamps[field] = updatedAt;
+  }
+  return {
+    surface: sent.lemma,
+    pos: null,
+    reading: null,
+    definition: known?.definition ?? '',
+    example: '',
+    contextSentence: '',
+    blanks: [],
+    sourceVersionId: null,
+    paragraphIndex: null,
+    tokenIndex: null,
+    note: known?.note ?? '',
+    deleted: false,
+    createdAt: known?.createdAt ?? updatedAt,
+    resetAt: null,
+    ...sent,
+    id,
+    userId,
+    stamps,
+    updatedAt: latestStamp(stamps),
+  };
+}
+
+function completeLog(upload: Upload, sent: SentReviewLog, { id: cardId, resetAt }: CardContent): ReviewLog {
+  // A revival made under a fast clock lies in the future too, and its reviews must not be moved to before it.
+  const latest = resetAt !== null && resetAt > upload.now && sent.reviewedAt >= resetAt ? resetAt : upload.now;
+  const { at, day } = clamped(upload, { at: sent.reviewedAt, day: sent.day }, latest);
+  return { prevInterval: 0, newInterval: 0, undoes: null, ...sent, cardId, reviewedAt: at, day };
+}
+
+async function loadHistories({ db, userId }: Upload, cardIds: Set<string>): Promise<Map<string, History>> {
+  const records = await loadByCard(db, userId, cardIds);
+  const parsed = <Value>(kind: string): Value[] =>
+    records.filter((record) => record.kind === kind).map(({ json }) => JSON.parse(json) as Value);
+  const histories = new Map<string, History>(
+    parsed<Card>('card').map((card) => [card.id, { stored: card, card, logs: [] }]),
+  );
+  for (const log of parsed<ReviewLog>('reviewLog')) histories.get(log.cardId)?.logs.push(log);
+  return histories;
+}
+
+/** Merges the cards, adds the review logs and replays. Gives what changed, each card after its logs. */
+export async function acceptCards(
+  upload: Upload,
+  request: Pick<SyncRequest, 'cards' | 'reviewLogs'>,
+): Promise<NewRecord[]> {
+  const { db, userId } = upload;
+  const cards = validRows(upload, 'card', sentCardSchema, request.cards).map((valid) => ({
+    ...valid,
+    id: cardIdOf(userId, valid.row.lang, valid.row.lemma),
+  }));
+  const logs = validRows(upload, 'reviewLog', sentReviewLogSchema, request.reviewLogs);
+
+  const sentIds = new Set([...cards.map(({ row }) => row.id), ...logs.map(({ row }) => row.cardId)]);
+  const aliases = await loadAliases(db, userId, sentIds);
+  const histories = await loadHistories(
+    upload,
+    new Set([...sentIds, ...aliases.values(), ...cards.map(({ id }) => id)]),
+  );
+  const newAliases = new Map<string, string>();
+  const historyOf = (id: string): History | undefined =>
+    histories.get(id) ?? histories.get(aliases.get(id) ?? newAliases.get(id) ?? '');
+
+  for (const { row, id, reject } of cards) {
+    const named = historyOf(row.id);
+    if (row.id !== id && named && named.card.id !== id) {
+      reject('id: belongs to the card of another word');
+      continue;
+    }
+    if (row.id !== id && !named) newAliases.set(row.id, id);
+    const known = histories.get(id);
+    const card = completeCard(userId, id, row, known?.card);
+    histories.set(id, known ? { ...known, card: mergeCards(known.card, card) } : { card, logs: [] });
+  }
+  await storeAliases(db, userId, newAliases);
+
+  const storedLogs = await loadById<ReviewLog>(
+    db,
+    userId,
+    'reviewLog',
+    logs.map(({ row }) => row.id),
+  );
+  const knownLogs = new Map(storedLogs.map((log) => [log.id, log]));
+  const records: NewRecord[] = [];
+  for (const { row, reject } of logs) {
+    const history = historyOf(row.cardId);
+    if (!history) {
+      reject('cardId: names none of your cards');
+      continue;
+    }
+    const log = completeLog(upload, row, history.card);
+    const known = knownLogs.get(log.id);
+    if (known) {
+      const same = known.cardId === log.cardId && known.rating === log.rating && known.undoes === log.undoes;
+      if (!same) reject('id: belongs to another review');
+      continue;
+    }
+    knownLogs.set(log.id, log);
+    history.logs.push(log);
+    history.hasNewLogs = true;
+    records.push({ kind: 'reviewLog', id: log.id, cardId: log.cardId, json: JSON.stringify(log) });
+  }
+
+  for (const [id, history] of histories) {
+    const card = replayed(history.card, history.logs);
+    if (!history.hasNewLogs && isDeepStrictEqual(card, history.stored)) continue;
+    records.push({ kind: 'card', id, cardId: id, json: JSON.stringify(card) });
+  }
+  return records;
+}

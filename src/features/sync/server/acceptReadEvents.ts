@@ -1,0 +1,43 @@
+import { v5 as uuidV5 } from 'uuid';
+import type { Db } from '../../../shared/server/database/schema';
+import type { ReadEvent } from '../../articles/model/readEvent';
+import { sentReadEventSchema } from '../model/protocol';
+import { loadById, type NewRecord } from './records';
+import { clamped, validRows, type Upload } from './upload';
+
+async function loadStoryIds(db: Db, versionIds: string[]): Promise<Map<string, string>> {
+  if (versionIds.length === 0) return new Map();
+  const versions = await db.selectFrom('versions').select(['id', 'storyId']).where('id', 'in', versionIds).execute();
+  return new Map(versions.map(({ id, storyId }) => [id, storyId]));
+}
+
+export async function acceptReadEvents(upload: Upload, rows: unknown[]): Promise<NewRecord[]> {
+  const { db, userId } = upload;
+  const sent = validRows(upload, 'readEvent', sentReadEventSchema, rows).map((valid) => ({
+    ...valid,
+    id: valid.row.id ?? uuidV5(`${valid.row.versionId} ${valid.row.finishedAt}`, userId),
+  }));
+  const stored = await loadById<ReadEvent>(
+    db,
+    userId,
+    'readEvent',
+    sent.map(({ id }) => id),
+  );
+  const knownVersions = new Map(stored.map(({ id, versionId }) => [id, versionId]));
+  const storyIds = await loadStoryIds(
+    db,
+    sent.flatMap(({ row }) => (row.storyId ? [] : [row.versionId])),
+  );
+
+  return sent.flatMap(({ id, row, reject }): NewRecord[] => {
+    const { versionId, storyId = storyIds.get(versionId) ?? versionId } = row;
+    if (knownVersions.has(id)) {
+      if (knownVersions.get(id) !== versionId) reject('id: belongs to another read event');
+      return [];
+    }
+    knownVersions.set(id, versionId);
+    const { at, day } = clamped(upload, { at: row.finishedAt, day: row.day }, upload.now);
+    const event: ReadEvent = { id, userId, versionId, storyId, finishedAt: at, day };
+    return [{ kind: 'readEvent', id, cardId: null, json: JSON.stringify(event) }];
+  });
+}

@@ -1,0 +1,73 @@
+import type { RecordKind } from '../../../shared/model/changeKinds';
+import { toIsoTime } from '../../../shared/model/time';
+import type { Db } from '../../../shared/server/database/schema';
+import { spendAllowance } from '../../../shared/server/rateLimit';
+import { isOnboarded } from '../../account/model/profile';
+import { accountDeleted } from '../../account/server/sessions';
+import type { Rejection, ReplyEnvelope, SyncRequest } from '../model/protocol';
+import { acceptCards } from './acceptCards';
+import { acceptReadEvents } from './acceptReadEvents';
+import { acceptSettings } from './acceptSettings';
+import { advanceHead, loadHead, positionOf, toCursor } from './cursor';
+import { loadPage, storeRecords, type StoredRecord } from './records';
+import { daysIn } from './upload';
+
+export const SYNCS_PER_MINUTE = 1200;
+
+export interface Exchange {
+  /** A `SyncReply`. */
+  json: string;
+  languagesChosen: boolean;
+}
+
+/** A learner's syncs take turns, so the counter's order is the order of commits and no cursor skips a row. */
+async function lockLearner(db: Db, userId: string): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw accountDeleted();
+}
+
+/** Records are stored as JSON, so a page is joined rather than parsed and written again. */
+function replyJson(records: StoredRecord[], envelope: ReplyEnvelope): string {
+  const list = (kind: RecordKind): string =>
+    `[${records
+      .filter((record) => record.kind === kind)
+      .map(({ json }) => json)
+      .join()}]`;
+  const lists = `"cards":${list('card')},"reviewLogs":${list('reviewLog')},"readEvents":${list('readEvent')}`;
+  return `{${lists},${JSON.stringify(envelope).slice(1)}`;
+}
+
+/** Takes a device's changes and gives it the next page, in one transaction: a reply means that all is stored. */
+export function exchangeChanges(database: Db, userId: string, request: SyncRequest): Promise<Exchange> {
+  return database.transaction().execute(async (db) => {
+    await lockLearner(db, userId);
+    await spendAllowance(db, { key: `sync:${userId}`, limit: SYNCS_PER_MINUTE, windowSeconds: 60, what: 'syncs' });
+    let head = await loadHead(db, userId);
+    const position = request.since ? await positionOf(db, userId, head, request.since) : 0;
+
+    const rejected: Rejection[] = [];
+    const { profile, change } = await acceptSettings({ db, userId, rejected }, request.profile);
+    const upload = { db, userId, rejected, now: toIsoTime(Date.now()), dayOf: daysIn(profile.timezone) };
+    const records = [...(await acceptCards(upload, request)), ...(await acceptReadEvents(upload, request.readEvents))];
+    await storeRecords(db, userId, records, head.seq);
+    // Settings count as a write, so that a device notices when a restore has lost only those.
+    const writes = records.length + Object.keys(change).length;
+    if (writes > 0) head = await advanceHead(db, userId, head.seq + writes);
+
+    const page = await loadPage(db, userId, position ?? 0, request.limit);
+    const json = replyJson(page.records, {
+      profile,
+      since: toCursor(page.endsAt ?? head.seq, head),
+      hasMore: page.remaining > 0,
+      remaining: page.remaining,
+      serverTime: toIsoTime(Date.now()),
+      rejected,
+      ...(position === null && { reset: true }),
+    });
+    return { json, languagesChosen: Boolean(change.studyLang ?? change.nativeLang) && isOnboarded(profile) };
+  });
+}

@@ -1,0 +1,86 @@
+import type { RecordKind } from '../../../shared/model/changeKinds';
+import type { Db, Tables } from '../../../shared/server/database/schema';
+
+export type NewRecord = Omit<Tables['learningRecords'], 'userId' | 'seq'>;
+export type StoredRecord = Pick<NewRecord, 'kind' | 'json'>;
+
+export interface Page {
+  records: StoredRecord[];
+  /** The counter of its last record, unless it is the last page. */
+  endsAt: number | null;
+  remaining: number;
+}
+
+/** Keeps a statement well under both engines' limits on parameters. */
+const ROWS_PER_STATEMENT = 1000;
+const MAX_PAGE_CHARACTERS = 4_000_000;
+
+async function inChunks<Item, Row>(items: Iterable<Item>, query: (chunk: Item[]) => Promise<Row[]>): Promise<Row[]> {
+  const all = [...items];
+  const results: Row[][] = [];
+  for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
+    results.push(await query(all.slice(start, start + ROWS_PER_STATEMENT)));
+  }
+  return results.flat();
+}
+
+const recordsOf = (db: Db, userId: string) => db.selectFrom('learningRecords').where('userId', '=', userId);
+
+export async function loadById<Value>(db: Db, userId: string, kind: RecordKind, ids: string[]): Promise<Value[]> {
+  const rows = await inChunks(ids, (chunk) =>
+    recordsOf(db, userId).select('json').where('kind', '=', kind).where('id', 'in', chunk).execute(),
+  );
+  return rows.map(({ json }) => JSON.parse(json) as Value);
+}
+
+/** The cards and their review logs. */
+export const loadByCard = (db: Db, userId: string, cardIds: Set<string>): Promise<StoredRecord[]> =>
+  inChunks(cardIds, (chunk) => recordsOf(db, userId).select(['kind', 'json']).where('cardId', 'in', chunk).execute());
+
+/** Numbers the records in order, after `lastSeq`. */
+export async function storeRecords(db: Db, userId: string, records: NewRecord[], lastSeq: number): Promise<void> {
+  const rows = records.map((record, index) => ({ ...record, userId, seq: lastSeq + index + 1 }));
+  await inChunks(rows, (chunk) =>
+    db
+      .insertInto('learningRecords')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'kind', 'id'])
+          .doUpdateSet((eb) => ({ seq: eb.ref('excluded.seq'), json: eb.ref('excluded.json') })),
+      )
+      .execute(),
+  );
+}
+
+export async function loadPage(db: Db, userId: string, afterSeq: number, maxRows: number): Promise<Page> {
+  const after = (seq: number) => recordsOf(db, userId).where('seq', '>', seq);
+  const rows = await after(afterSeq)
+    .select(['kind', 'json', 'seq'])
+    .orderBy('seq')
+    .limit(maxRows + 1)
+    .execute();
+  let characters = 0;
+  const records = rows.slice(0, maxRows).filter(({ json }) => (characters += json.length) <= MAX_PAGE_CHARACTERS);
+  const last = records.at(-1);
+  if (!last || records.length === rows.length) return { records, endsAt: null, remaining: 0 };
+  const { remaining } = await after(last.seq)
+    .select((eb) => eb.fn.countAll<number>().as('remaining'))
+    .executeTakeFirstOrThrow();
+  return { records, endsAt: last.seq, remaining };
+}
+
+export async function loadAliases(db: Db, userId: string, ids: Set<string>): Promise<Map<string, string>> {
+  const aliases = db.selectFrom('cardAliases').select(['alias', 'cardId']).where('userId', '=', userId);
+  const rows = await inChunks(ids, (chunk) => aliases.where('alias', 'in', chunk).execute());
+  return new Map(rows.map(({ alias, cardId }) => [alias, cardId]));
+}
+
+export async function storeAliases(db: Db, userId: string, aliases: Map<string, string>): Promise<void> {
+  await inChunks(aliases, (chunk) =>
+    db
+      .insertInto('cardAliases')
+      .values(chunk.map(([alias, cardId]) => ({ userId, alias, cardId })))
+      .execute(),
+  );
+}
