@@ -1,0 +1,81 @@
+import type { AxiosInstance } from 'axios';
+import { useState, type ReactElement } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { DoubleRule } from '../../../shared/app/components/DoubleRule';
+import { Page } from '../../../shared/app/components/Page';
+import { Screen } from '../../../shared/app/components/Screen';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { welcomeMessages as messages } from '../../../shared/app/i18n/messages/welcome';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import type { SignInReply } from '../model/signIn';
+import { CodeForm } from './welcome/CodeForm';
+import { EmailForm } from './welcome/EmailForm';
+import { requestCode, verifyCode, type SentCode } from './welcome/signInRequests';
+import { Specimen } from './welcome/Specimen';
+
+interface WelcomeScreenProps {
+  http: AxiosInstance;
+  /** The address that was last signed in on this device. */
+  lastEmail?: string | null;
+  onSignedIn: (reply: SignInReply) => Promise<void>;
+}
+
+/** On a shorter screen the specimen would push the form out of sight. */
+const HEIGHT_FOR_SPECIMEN = 720;
+
+export function WelcomeScreen({ http, lastEmail, onSignedIn }: WelcomeScreenProps): ReactElement {
+  const { t, lang, formatDate } = useI18n();
+  const [email, setEmail] = useState(lastEmail ?? '');
+  const [sent, setSent] = useState<SentCode | null>(null);
+  // Measured once, so that the keyboard does not rearrange the page.
+  const [tall] = useState(() => Dimensions.get('window').height >= HEIGHT_FOR_SPECIMEN);
+
+  const sendCode = async (address: string): Promise<void> => {
+    setEmail(address);
+    setSent(await requestCode(http, address, lang));
+  };
+
+  return (
+    <Screen>
+      <Page style={styles.page}>
+        <View style={styles.masthead}>
+          <AppText variant="kicker" tone="muted" centred>
+            {formatDate(Date.now(), 'fullDate')}
+          </AppText>
+          <AppText heading={1} variant="masthead" sizePt={tall ? 46 : 38} lang="en" centred>
+            NewsVocab
+          </AppText>
+          <DoubleRule />
+        </View>
+        {sent ? (
+          <CodeForm
+            sent={sent}
+            signIn={async (code) => onSignedIn(await verifyCode(http, sent.email, code))}
+            sendAgain={() => sendCode(sent.email)}
+            onChangeEmail={() => setSent(null)}
+          />
+        ) : (
+          <>
+            <View style={styles.pitch}>
+              <AppText heading={2} variant="headline" sizePt={tall ? 28 : 24} centred>
+                {t(messages.headline)}
+              </AppText>
+              <AppText tone="muted" centred>
+                {t(messages.standfirst)}
+              </AppText>
+            </View>
+            {tall && <Specimen />}
+            <EmailForm initialEmail={email} sendCode={sendCode} />
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 460, alignSelf: 'center', justifyContent: 'center' },
+  masthead: { gap: SPACE.xs },
+  pitch: { gap: SPACE.sm },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../shared/app/components/AppText';
+import { Button } from '../../../../shared/app/components/Button';
+import { TextField } from '../../../../shared/app/components/TextField';
+import { useI18n } from '../../../../shared/app/i18n/i18n';
+import { welcomeMessages as messages } from '../../../../shared/app/i18n/messages/welcome';
+import { SPACE } from '../../../../shared/app/theme/tokens';
+import { emailSchema } from '../../model/signIn';
+import { asPlainText } from '../../model/typedText';
+import { useAttempt } from './useAttempt';
+
+interface EmailFormProps {
+  initialEmail: string;
+  sendCode: (email: string) => Promise<void>;
+}
+
+export function EmailForm({ initialEmail, sendCode }: EmailFormProps): ReactElement {
+  const { t } = useI18n();
+  const [typed, setTyped] = useState(initialEmail);
+  const { busy, problem, setProblem, attempt } = useAttempt();
+
+  const submit = (): void => {
+    const email = emailSchema.safeParse(asPlainText(typed)).data;
+    if (email) void attempt(() => sendCode(email));
+    else setProblem(t(messages.emailInvalid));
+  };
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label={t(messages.email)}
+        error={problem}
+        lang="en"
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          setProblem(null);
+        }}
+        onSubmitEditing={submit}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Button label={t(messages.sendCode)} busy={busy} onPress={submit} />
+      <AppText variant="caption" tone="muted" centred>
+        {t(messages.noPassword)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: SPACE.md } });

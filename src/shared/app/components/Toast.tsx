@@ -1,0 +1,67 @@
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../theme/theme';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { announceOnIos } from './announce';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface Toast {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const SHOWN_MS = 8000;
+const ABOVE_THE_BARS = 76;
+
+const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+
+/** Gives a function that shows a brief notice, which outlives the screen that raised it. */
+export const useToast = (): ((toast: Toast) => void) => useContext(ToastContext);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    announceOnIos(toast.text);
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const act = (): void => {
+    setToast(null);
+    toast?.action?.onPress();
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View aria-live="polite" style={[styles.place, { bottom: bottom + ABOVE_THE_BARS }]}>
+        {toast && (
+          <View style={styles.toast}>
+            <AppText style={[styles.text, styles.inverse]}>{toast.text}</AppText>
+            {toast.action && (
+              <Touchable onPress={act} style={styles.action}>
+                <AppText variant="label" style={styles.inverse}>
+                  {toast.action.label}
+                </AppText>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { position: 'absolute', start: SPACE.lg, end: SPACE.lg },
+  toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control, backgroundColor: colors.ink },
+  text: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  inverse: { color: colors.paper },
+}));

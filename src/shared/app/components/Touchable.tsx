@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from '../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: large enough for a thumb, and visibly pressed. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  dimmed: { opacity: 0.55 },
+});
