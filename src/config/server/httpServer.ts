@@ -3,6 +3,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from '../../features/account/server/accountRoutes';
 import { requireSession } from '../../features/account/server/sessions';
 import { signInRoutes } from '../../features/account/server/signInRoutes';
+import { syncRoutes } from '../../features/sync/server/syncRoutes';
 import type { Db } from '../../shared/server/database/schema';
 import { packagePath } from '../../shared/server/packagePath';
 import type { Routes } from '../../shared/server/routes';
@@ -57,6 +58,7 @@ export async function buildHttpServer(needs: HttpServerNeeds): Promise<FastifyIn
     await describeRoutes(api);
     api.register(signInRoutes({ db, secret, deliverCode }));
     api.register(accountRoutes({ db, secret, onLanguagesChosen }));
+    api.register(syncRoutes({ db, onLanguagesChosen }));
     api.register(contentRoutes);
   });
   await server.register(serveWebApp, { folder: webFolder });
