@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../shared/app/components/AppText';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { useOnline } from '../../../shared/app/http/connectivity';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { syncMessages } from '../../../shared/app/i18n/messages/sync';
+import { selectSyncStatus } from '../../../shared/app/syncStatusSlice';
+import { SPACE } from '../../../shared/app/theme/tokens';
+
+/** When sync last ran and what still waits, for Settings. */
+export function SyncStatusRow({ onSyncNow }: { onSyncNow: () => unknown }): ReactElement {
+  const { t, formatDate } = useI18n();
+  const { running, lastSyncedAt, waitingCount, refused } = useSelector(selectSyncStatus);
+  const online = useOnline();
+  const lastRun = lastSyncedAt
+    ? t(syncMessages.lastSynced, { time: formatDate(lastSyncedAt, 'dateTime') })
+    : t(syncMessages.neverSynced);
+  const waiting = waitingCount ? t(syncMessages.waiting, { count: waitingCount }) : t(syncMessages.nothingWaiting);
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText>{running && online ? t(syncMessages.syncing) : lastRun}</AppText>
+        <AppText variant="caption" tone="muted">
+          {online ? waiting : `${t(commonMessages.offline)} · ${waiting}`}
+        </AppText>
+        {refused[0] && (
+          <AppText variant="caption" tone="danger">
+            {t(syncMessages.refused, { count: refused.length })} ({refused[0].reason})
+          </AppText>
+        )}
+      </View>
+      <IconButton icon="sync-outline" tone="accent" label={t(syncMessages.syncNow)} onPress={() => onSyncNow()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  text: { flex: 1, gap: 2 },
+});

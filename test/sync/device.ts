@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { loadProfile } from '../../src/features/account/app/profileStorage';
+import { selectCards } from '../../src/features/deck/app/cardTable';
+import { adoptEarlierData } from '../../src/features/sync/app/adoptEarlierData';
+import { startSync } from '../../src/features/sync/app/syncEngine';
+import { NO_SYNC_YET } from '../../src/shared/app/syncStatusSlice';
+import { openTestDatabase } from '../phone/sqliteDatabase';
+
+const offline = () => Promise.reject(new Error('offline'));
+
+export async function postSync(api, token, body) {
+  const reply = await api.request('POST', '/sync', { token, body });
+  if (reply.status !== 200) throw Object.assign(new Error(reply.body.message), { status: reply.status });
+  return reply.body;
+}
+
+/** A phone with the real database and sync engine. It is offline except during `sync`. */
+export async function createDevice(api, firstSession, { clockErrorMs = 0 } = {}) {
+  const name = randomUUID();
+  let network = offline;
+  let engine;
+
+  const open = ({ user }) =>
+    openTestDatabase({
+      userId: user.id,
+      file: path.join(api.location.dataDir, `${name}-${user.id}.db`),
+      clockMs: () => Date.now() + device.clockErrorMs,
+    });
+
+  async function start() {
+    const { token } = device.session;
+    network = offline;
+    device.db = await open(device.session);
+    device.status = NO_SYNC_YET;
+    engine = startSync({
+      db: device.db,
+      send: (request) => network(request, (body = request) => postSync(api, token, body)),
+      onStatus: (change) => (device.status = { ...device.status, ...change }),
+    });
+    await engine.syncNow();
+  }
+
+  const device = {
+    clockErrorMs,
+    session: firstSession,
+
+    /** `link(request, deliver)` stands for the network, and may lose, repeat or delay things. */
+    async sync(link = (_request, deliver) => deliver()) {
+      network = link;
+      return engine.syncNow().finally(() => (network = offline));
+    },
+    async stop() {
+      await engine.stop();
+      await device.db.close();
+    },
+    async restart() {
+      await device.stop();
+      await start();
+    },
+    /** Signs in with the same address, which the server now knows under a new id. */
+    async rekey(session) {
+      await engine.stop();
+      const db = await open(session);
+      await adoptEarlierData(db, device.db);
+      await device.db.erase();
+      await db.close();
+      device.session = session;
+      await start();
+    },
+    async remove() {
+      await engine.stop();
+      await device.db.erase();
+    },
+    contents: async () => ({
+      cards: await selectCards(device.db, 'ORDER BY id'),
+      reviewLogs: await device.db.all('SELECT * FROM reviewLogs ORDER BY id'),
+      readEvents: await device.db.all('SELECT *, ? AS userId FROM readEvents ORDER BY id', [device.db.userId]),
+      profile: await loadProfile(device.db),
+    }),
+  };
+  await start();
+  return device;
+}
+
+/** Everything that the server holds, in the form of a device's `contents`. `post` sends one request. */
+export async function downloadAll(post) {
+  const lists = { cards: new Map(), reviewLogs: new Map(), readEvents: new Map() };
+  let page = { hasMore: true };
+  while (page.hasMore) {
+    page = await post({ since: page.since });
+    for (const [name, rows] of Object.entries(lists)) page[name].forEach((row) => rows.set(row.id, row));
+  }
+  const byId = (rows) => [...rows.keys()].sort().map((id) => rows.get(id));
+  return {
+    ...Object.fromEntries(Object.entries(lists).map(([name, rows]) => [name, byId(rows)])),
+    profile: page.profile,
+  };
+}

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import { changeProfile } from '../../src/features/account/app/profileStorage';
+import { markRead } from '../../src/features/articles/app/readEventWrites';
+import { storeCards } from '../../src/features/deck/app/cardTable';
+import { deleteCard, editCard, saveCard } from '../../src/features/deck/app/cardWrites';
+import { rateCard, undoRating } from '../../src/features/review/app/reviewWrites';
+import { MAX_BODY_BYTES } from '../../src/features/sync/model/protocol';
+import { HOUR_MS, MINUTE_MS } from '../../src/shared/model/time';
+import { createTestServer } from '../server/testServer';
+import { createDevice } from './device';
+import { backUpLearner } from './learnerBackup';
+import { wordToSave } from './words';
+
+let api, email, session, a, b, nowMs;
+beforeAll(async () => (api = await createTestServer('sqlite')));
+afterAll(() => api.close());
+
+beforeEach(async () => {
+  nowMs = Date.parse('2027-03-01T08:00:00Z');
+  jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
+  email = `${randomUUID()}@example.com`;
+  session = await api.signIn(email, { studyLang: 'es', nativeLang: 'en' });
+  [a, b] = [await createDevice(api, session), await createDevice(api, session)];
+});
+afterEach(() => Promise.all([a.remove(), b.remove()]));
+
+const minutesPass = (minutes) => (nowMs += minutes * MINUTE_MS);
+const save = (device, lemma, fields) => saveCard(device.db, wordToSave(lemma, fields));
+
+async function syncInTurn(...devices) {
+  for (const device of devices) expect(await device.sync()).toBe(true);
+}
+async function onBoth() {
+  const contents = await a.contents();
+  expect(await b.contents()).toEqual(contents);
+  return contents;
+}
+
+test('sync-edit-vs-lapse', async () => {
+  const { id } = await save(a, 'puente');
+  for (let pass = 0; pass < 3; pass++) await rateCard(a.db, id, 'good');
+  await syncInTurn(a, b);
+  expect((await onBoth()).cards).toMatchObject([{ intervalDays: 15, lapses: 0 }]);
+  minutesPass(60);
+  await rateCard(a.db, id, 'again');
+  minutesPass(30);
+  await editCard(b.db, id, { note: 'plural in -es' });
+  await syncInTurn(a, b, a);
+  const { cards, reviewLogs } = await onBoth();
+  expect(cards).toMatchObject([{ lapses: 1, status: 'learning', note: 'plural in -es' }]);
+  expect(reviewLogs).toHaveLength(3 + 1);
+});
+
+test('sync-cursor', async () => {
+  await rateCard(a.db, (await save(a, 'puente')).id, 'good');
+  for (const device of [b, a, b]) {
+    minutesPass(20);
+    await syncInTurn(device);
+  }
+  expect(await b.contents()).toMatchObject({ cards: [{ status: 'review' }], reviewLogs: [{}] });
+});
+
+test('sync-clock', async () => {
+  a.clockErrorMs = 2 * HOUR_MS;
+  const { id } = await save(a, 'puente');
+  await editCard(a.db, id, { note: 'first' });
+  await syncInTurn(a);
+  expect(a.db.nowMs()).toBe(nowMs);
+  minutesPass(5);
+  await syncInTurn(b);
+  await editCard(b.db, id, { note: 'second' });
+  await syncInTurn(b, a);
+  expect((await onBoth()).cards).toMatchObject([{ note: 'second' }]);
+});
+
+test('sync-duplicate', async () => {
+  await rateCard(a.db, (await save(a, 'puente', { surface: 'puentes' })).id, 'good');
+  await save(b, 'puente');
+  let sendAgain;
+  await a.sync((_request, deliver) => (sendAgain = deliver)());
+  await syncInTurn(b);
+  await sendAgain();
+  await syncInTurn(a, b);
+  expect(await onBoth()).toMatchObject({ cards: [{ status: 'review', deleted: false }], reviewLogs: [{}] });
+});
+
+test('twenty reviews take one request', async () => {
+  for (let index = 0; index < 20; index++) await rateCard(a.db, (await save(a, `w${index}`)).id, 'good');
+  const link = jest.fn((_request, deliver) => deliver());
+  expect([await a.sync(link), await b.sync(link), link.mock.calls.length]).toEqual([true, true, 2]);
+  expect((await onBoth()).reviewLogs).toHaveLength(20);
+});
+
+test('an undone rating is undone on every device', async () => {
+  const { log } = await rateCard(a.db, (await save(a, 'puente')).id, 'easy');
+  await syncInTurn(a, b);
+  await undoRating(a.db, log);
+  await syncInTurn(a, b);
+  expect((await onBoth()).cards).toMatchObject([{ status: 'new', introducedOn: null }]);
+  expect(await b.db.all('SELECT * FROM reviewDays')).toEqual([]);
+});
+
+test('a word saved again under a fast clock starts afresh, and its new reviews count', async () => {
+  a.clockErrorMs = 2 * HOUR_MS;
+  const { id } = await save(a, 'puente');
+  await rateCard(a.db, id, 'again');
+  await deleteCard(a.db, id);
+  await save(a, 'puente');
+  await rateCard(a.db, id, 'good');
+  await syncInTurn(a, b);
+  await rateCard(b.db, id, 'good');
+  await syncInTurn(b, a);
+  expect((await onBoth()).cards).toMatchObject([{ deleted: false, lapses: 0, intervalDays: 6 }]);
+});
+
+test('settings changed offline merge, and the languages stay a valid pair', async () => {
+  await syncInTurn(a, b);
+  await changeProfile(a.db, { theme: 'dark', studyLang: 'fr' });
+  await changeProfile(b.db, { textSize: 5, nativeLang: 'fr' });
+  await syncInTurn(a, b, a);
+  expect((await onBoth()).profile).toMatchObject({ theme: 'dark', textSize: 5, studyLang: 'es', nativeLang: 'fr' });
+});
+
+test('a restored backup loses nothing, not even a setting', async () => {
+  await syncInTurn(a);
+  const restore = await backUpLearner(api.db, session.user.id);
+  await changeProfile(a.db, { theme: 'sepia' });
+  await syncInTurn(a);
+  await restore();
+  await syncInTurn(a, b);
+  expect((await onBoth()).profile.theme).toBe('sepia');
+});
+
+test('data from an account that the backup lacks moves to the new one', async () => {
+  await syncInTurn(a);
+  await rateCard(a.db, (await save(a, 'puente')).id, 'good');
+  await markRead(a.db, { versionId: 'v', storyId: 's' });
+  await api.db.deleteFrom('users').where('email', '=', email).execute();
+  const next = await api.signIn(email);
+  await Promise.all([a.rekey(next), b.rekey(next)]);
+  await syncInTurn(b, a, b);
+  expect(await onBoth()).toMatchObject({
+    cards: [{ userId: next.user.id, status: 'review' }],
+    reviewLogs: [{}],
+    readEvents: [{}],
+    profile: { studyLang: 'es' },
+  });
+});
+
+test('a refused change is shown and kept, blocks nothing, and goes once mended', async () => {
+  const bad = { ...(await save(a, 'malo')), note: 'x'.repeat(3000) };
+  await a.db.write((transaction) => storeCards(transaction, [bad]));
+  await save(a, 'bueno');
+  expect(await a.sync()).toBe(false);
+  const refused = [{ kind: 'card', id: bad.id, reason: expect.stringContaining('note') }];
+  expect(a.status).toMatchObject({ waitingCount: 1, failed: false, refused });
+  await editCard(a.db, bad.id, { note: 'short' });
+  await syncInTurn(a, b);
+  expect((await onBoth()).cards).toHaveLength(2);
+});
+
+test('text that the server would refuse is refused when it is saved', async () => {
+  const { id } = await save(a, 'puente');
+  await expect(editCard(a.db, id, { note: 'x'.repeat(2001) })).rejects.toThrow('2000');
+  expect((await a.contents()).cards).toMatchObject([{ note: '' }]);
+});
+
+test('the longest cards go up in requests under the limit, and come down with progress', async () => {
+  const long = { contextSentence: '語'.repeat(4000), example: '語'.repeat(4000) };
+  for (let index = 0; index < 200; index++) await rateCard(a.db, (await save(a, `w${index}`, long)).id, 'good');
+  const sizes = [];
+  expect(await a.sync((request, deliver) => (sizes.push(Buffer.byteLength(JSON.stringify(request))), deliver()))).toBe(
+    true,
+  );
+  expect(sizes.reduce((sum, size) => sum + size)).toBeGreaterThan(MAX_BODY_BYTES);
+
+  const progress = [];
+  await b.sync((request, deliver) => (progress.push(b.status.downloadProgress), deliver({ ...request, limit: 100 })));
+  expect([...progress, b.status.downloadProgress]).toEqual([null, 0.25, 0.5, 0.75, null]);
+  expect((await onBoth()).reviewLogs).toHaveLength(200);
+});

@@ -1,0 +1,64 @@
+import { changeProfile, loadProfile } from '../../src/features/account/app/profileStorage';
+import { markRead } from '../../src/features/articles/app/readEventWrites';
+import { selectCards } from '../../src/features/deck/app/cardTable';
+import * as writes from '../../src/features/deck/app/cardWrites';
+import { rateCard, undoRating } from '../../src/features/review/app/reviewWrites';
+import { RATINGS } from '../../src/features/review/model/reviewLog';
+import { wordToSave } from './words';
+
+const LEMMAS = ['puente', 'papá', 'banco'];
+
+/** Random things that a learner does on a device. `ledger` keeps what must survive. */
+export function learnerActions({ below, pick }) {
+  const ledger = { logIds: new Set(), readIds: new Set(), cards: [] };
+  const text = () => `text ${below(1000)}`;
+
+  const save = (db) =>
+    writes.saveCard(db, wordToSave(pick(LEMMAS), { definition: pick(['', text()]), example: text() }));
+  const onCard = (deleted, act) => async (db) => {
+    const cards = await selectCards(db, 'WHERE deleted = ? ORDER BY wordKey', [Number(deleted)]);
+    return cards.length > 0 ? act(db, pick(cards).id) : save(db);
+  };
+  const rate = onCard(false, async (db, id) => (await rateCard(db, id, pick(RATINGS))).card);
+  const actions = [
+    save,
+    save,
+    rate,
+    rate,
+    rate,
+    rate,
+    onCard(false, async (db, id) => {
+      const last = await db.first('SELECT * FROM reviewLogs WHERE cardId = ? AND undoes IS NULL ORDER BY id DESC', [
+        id,
+      ]);
+      return last && undoRating(db, last);
+    }),
+    onCard(false, (db, id) => writes.editCard(db, id, { note: text() })),
+    onCard(false, (db, id) => writes.editCard(db, id, { definition: pick(['', text()]) })),
+    onCard(false, (db, id) => writes.addMeaning(db, id, text())),
+    onCard(false, (db, id) => writes.fillDefinition(db, id, { definition: text(), example: text() })),
+    onCard(false, writes.deleteCard),
+    onCard(false, writes.deleteCard),
+    onCard(true, writes.undoCardDeletion),
+    (db) => markRead(db, { versionId: `version ${below(9)}`, storyId: `story ${below(3)}` }),
+    async (db) => {
+      const { studyLang, nativeLang } = await loadProfile(db);
+      const languages = pick([
+        { studyLang: pick(['es', 'en', 'fr'].filter((lang) => lang !== nativeLang)) },
+        { nativeLang: pick(['es', 'en', 'fr'].filter((lang) => lang !== studyLang)) },
+      ]);
+      await changeProfile(
+        db,
+        pick([{ textSize: 1 + below(5) }, studyLang ? languages : { studyLang: 'es', nativeLang: 'en' }]),
+      );
+    },
+  ];
+
+  async function act(db) {
+    const card = await pick(actions)(db);
+    if (card) ledger.cards.push(card);
+    for (const { id } of await db.all('SELECT id FROM reviewLogs')) ledger.logIds.add(id);
+    for (const { id } of await db.all('SELECT id FROM readEvents')) ledger.readIds.add(id);
+  }
+  return { act, ledger };
+}
