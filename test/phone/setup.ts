@@ -1,1 +1,15 @@
-export {};
+import 'react-native-gesture-handler/jestSetup';
+import './sqliteMocks';
+
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keychain', () => {
+  const kept = new Map();
+  return {
+    kept,
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    getGenericPassword: async ({ service }) => kept.get(service) ?? false,
+    setGenericPassword: async (username, password, options) =>
+      kept.set(options.service, { username, password, options }),
+  };
+});

@@ -26,7 +26,7 @@ export function accountRoutes({ db, secret, onLanguagesChosen }: AccountNeeds): 
       '/profile',
       { schema: { summary: 'Change the given settings', body: profileChangeSchema, response: { 200: profileSchema } } },
       async ({ userId, body }) => {
-        const profile = await changeProfile(db, userId, body);
+        const profile = await db.transaction().execute((transaction) => changeProfile(transaction, userId, body));
         if ((body.studyLang ?? body.nativeLang) && isOnboarded(profile)) onLanguagesChosen();
         return profile;
       },

@@ -28,15 +28,14 @@ export async function loadProfile(db: Db, userId: string): Promise<Profile> {
   return fromRow(await db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst());
 }
 
-export function changeProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
-  return db.transaction().execute(async (transaction) => {
-    const update = transaction.updateTable('profiles').where('userId', '=', userId);
-    // Read by a write, which locks the row until the merged profile is stored.
-    const profile = { ...fromRow(await update.set({ userId }).returningAll().executeTakeFirst()), ...change };
-    if (languagesClash(profile)) throw new HttpError(400, 'same_languages', 'studyLang and nativeLang must differ.');
-    await update.set(toRow(profile)).execute();
-    return profile;
-  });
+/** Merges the change into the stored profile. Call it in a transaction. */
+export async function changeProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
+  const update = db.updateTable('profiles').where('userId', '=', userId);
+  // Read by a write, which locks the row until the merged profile is stored.
+  const profile = { ...fromRow(await update.set({ userId }).returningAll().executeTakeFirst()), ...change };
+  if (languagesClash(profile)) throw new HttpError(400, 'same_languages', 'studyLang and nativeLang must differ.');
+  await update.set(toRow(profile)).execute();
+  return profile;
 }
 
 /** The pairs that learners use, the most used first. */

@@ -1,0 +1,103 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { startSession } from '../../src/features/account/server/sessions';
+import { findOrCreateUser } from '../../src/features/account/server/users';
+import { openDatabase } from '../../src/shared/server/database/openDatabase';
+import { packagePath } from '../../src/shared/server/packagePath';
+import { createLocation } from '../../test/server/engines';
+import { eventually } from './eventually';
+
+/** The built product, serving on loopback with the sample edition. `db` is its database. */
+export async function startServer({ engine = 'sqlite', env = {}, args = ['--no-pipeline'] } = {}) {
+  const location = await createLocation(engine);
+  let child;
+  let output = '';
+  let port = '0';
+
+  async function start() {
+    const printedBefore = output.length;
+    child = spawn(process.execPath, [packagePath('dist/server/newsvocab.js'), 'serve', ...args], {
+      cwd: location.dataDir,
+      env: {
+        PATH: process.env.PATH,
+        DATA_DIR: location.dataDir,
+        DATABASE_URL: location.databaseUrl,
+        SECRET: 'a secret for tests only',
+        PORT: port,
+        FEEDS: '',
+        // A file that is not there, so that a look-up fails rather than fetch the default model.
+        LLM_MODEL: 'no-model.gguf',
+        ...env,
+      },
+    });
+    const address = await new Promise((resolve, reject) => {
+      const hear = (chunk) => {
+        output += chunk;
+        const printed = /is at (http:\S+)\n/.exec(output.slice(printedBefore));
+        if (printed) resolve(printed[1]);
+      };
+      child.stdout.on('data', hear);
+      child.stderr.on('data', hear);
+      child.once('close', () => reject(new Error(`The server ended: ${output}`)));
+    });
+    port = new URL(address).port;
+    return address;
+  }
+
+  async function stop(signal = 'SIGTERM') {
+    if (child.exitCode !== null || child.signalCode !== null) return;
+    child.kill(signal);
+    await once(child, 'exit');
+  }
+
+  const url = await start();
+  const db = await openDatabase(location);
+
+  async function request(method, route, { token, body } = {}) {
+    const reply = await fetch(url + route, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    return { status: reply.status, body: reply.status === 204 ? null : await reply.json() };
+  }
+
+  return {
+    url,
+    db,
+    location,
+    request,
+    output: () => output,
+    pid: () => child.pid,
+    /** Stopping and starting keep the data and the address. */
+    stop,
+    start,
+    /** The latest code that the terminal shows for the address. */
+    codeFor: (email) =>
+      eventually(() =>
+        output
+          .split('\n')
+          .findLast((line) => line.startsWith(`Sign-in code for ${email}:`))
+          .slice(-8),
+      ),
+    /** A session without going through a code: `{token, user, profile}`. */
+    async signIn(email, settings = {}) {
+      const user = await findOrCreateUser(db, email, Date.now());
+      const token = await startSession(db, user.id);
+      return { token, user, profile: (await request('PUT', '/profile', { token, body: settings })).body };
+    },
+    /** All that the server holds for a learner. */
+    async recordsOf({ token }) {
+      const body = { cards: [], reviewLogs: [], readEvents: [], since: null };
+      return (await request('POST', '/sync', { token, body })).body;
+    },
+    async close() {
+      await stop();
+      await db.destroy();
+      await location.remove();
+    },
+  };
+}

@@ -1,0 +1,109 @@
+// Builds the app for browsers through react-native-web, into dist/web or the folder given.
+import { hash } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { build } from 'esbuild';
+
+const outdir = path.resolve(process.argv[2] ?? 'dist/web');
+const SQLITE_WORKER = 'node_modules/expo-sqlite/web/worker.ts';
+
+const forBrowsers = {
+  bundle: true,
+  minify: true,
+  write: false,
+  metafile: true,
+  outdir,
+  publicPath: '/',
+  entryNames: 'static/[name]-[hash]',
+  chunkNames: 'static/[name]-[hash]',
+  assetNames: 'static/[name]-[hash]',
+  target: ['chrome109', 'firefox115', 'safari16.4'],
+  charset: 'utf8',
+  jsx: 'automatic',
+  tsconfigRaw: {},
+  logLevel: 'error',
+  alias: { 'react-native': 'react-native-web' },
+  resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
+  loader: { '.js': 'jsx', '.png': 'file', '.svg': 'file', '.ttf': 'file', '.wasm': 'file', '.woff2': 'file' },
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.NODE_ENV': '"production"',
+    'process.env.EXPO_OS': '"web"',
+    'process.env': '{}',
+  },
+};
+
+const urlOf = (file) => `/${path.relative(outdir, file).replaceAll(path.sep, '/')}`;
+const outputOf = ({ metafile }, entry) =>
+  Object.entries(metafile.outputs).find(([, { entryPoint }]) => entryPoint === entry);
+
+/** expo-sqlite names its worker in a way that only Metro resolves. */
+const sqliteWorkerAt = (url) => ({
+  name: 'sqlite-worker',
+  setup({ onLoad }) {
+    onLoad({ filter: /expo-sqlite[\\/]web[\\/]SQLiteModule\.ts$/ }, async ({ path: file }) => ({
+      contents: (await readFile(file, 'utf8')).replace("'./worker'", JSON.stringify(url)),
+      loader: 'ts',
+    }));
+  },
+});
+
+/** expo-font imports this for server rendering, which we never do. */
+const withoutAsyncHooks = {
+  name: 'without-async-hooks',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^node:async_hooks$/ }, ({ path: name }) => ({ path: name, namespace: 'absent' }));
+    onLoad({ filter: /./, namespace: 'absent' }, () => ({ contents: 'export class AsyncLocalStorage {}' }));
+  },
+};
+
+const worker = await build({ ...forBrowsers, entryPoints: { sqlite: SQLITE_WORKER } });
+const app = await build({
+  ...forBrowsers,
+  entryPoints: { app: 'index.ts', styles: 'web/styles.css' },
+  format: 'esm',
+  splitting: true,
+  plugins: [withoutAsyncHooks, sqliteWorkerAt(urlOf(outputOf(worker, SQLITE_WORKER)[0]))],
+});
+
+const [appFile, { imports }] = outputOf(app, 'index.ts');
+const slots = {
+  app: urlOf(appFile),
+  styles: urlOf(outputOf(app, 'web/styles.css')[0]),
+  icon: `data:image/svg+xml,${encodeURIComponent(await readFile('web/icon.svg', 'utf8'))}`,
+  preloads: imports
+    .filter(({ kind }) => kind === 'import-statement')
+    .map((chunk) => `<link rel="modulepreload" href="${urlOf(chunk.path)}" />`)
+    .join(''),
+};
+const page = (await readFile('web/index.html', 'utf8')).replace(/{{(\w+)}}/g, (_, slot) => slots[slot]);
+
+const staticFiles = [...worker.outputFiles, ...app.outputFiles];
+const releaseFiles = [
+  { url: '/index.html', revision: hash('sha256', page) },
+  ...staticFiles.map((file) => ({ url: urlOf(file.path), revision: null })),
+];
+const serviceWorker = await build({
+  ...forBrowsers,
+  entryPoints: { 'service-worker': 'web/serviceWorker.ts' },
+  entryNames: '[name]',
+  define: { ...forBrowsers.define, RELEASE_FILES: JSON.stringify(releaseFiles) },
+});
+
+async function writeCompressed({ path: file, contents }) {
+  await mkdir(path.dirname(file), { recursive: true });
+  await writeFile(file, contents);
+  if (/\.(png|woff2)$/.test(file)) return;
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(contents, brotli));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(contents));
+}
+
+await Promise.all(staticFiles.map(writeCompressed));
+// Last, so that a running server never hands out a page whose files are missing.
+await Promise.all(
+  [{ path: path.join(outdir, 'index.html'), contents: page }, ...serviceWorker.outputFiles].map(writeCompressed),
+);

@@ -1,0 +1,63 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { WelcomeScreen } from '../../features/account/app/WelcomeScreen';
+import { newProfile } from '../../features/account/model/profile';
+import { CrashScreen } from '../../shared/app/components/CrashBoundary';
+import { StateView } from '../../shared/app/components/StateView';
+import { createHttpClient } from '../../shared/app/http/httpClient';
+import { deviceLang } from '../../shared/app/i18n/deviceLang';
+import { useI18n } from '../../shared/app/i18n/i18n';
+import { commonMessages } from '../../shared/app/i18n/messages/common';
+import { API_URL } from './apiUrl';
+import { Frame } from './Frame';
+import { onFirstScreen, type Obstacle } from './platform';
+import { SignedIn } from './SignedIn';
+import { useStage } from './useStage';
+
+const signedOutHttp = createHttpClient({ apiUrl: API_URL });
+const { theme, textSize } = newProfile('');
+
+function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <StateView
+      icon={obstacle === 'otherTab' ? 'browsers-outline' : 'lock-closed-outline'}
+      title={t(commonMessages[`${obstacle}Title`])}
+      body={t(commonMessages[`${obstacle}Body`])}
+    />
+  );
+}
+
+function CurrentStage(): ReactElement | null {
+  const { stage, signIn, restart } = useStage();
+  const started = stage.name !== 'starting';
+  useEffect(() => {
+    if (started) onFirstScreen();
+  }, [started]);
+
+  if (!started) return null;
+  if (stage.name === 'signedIn') return <SignedIn session={stage.session} />;
+  return (
+    <Frame lang={deviceLang()} theme={theme} textSize={textSize}>
+      {stage.name === 'welcome' && (
+        <WelcomeScreen http={signedOutHttp} lastEmail={stage.lastEmail} onSignedIn={signIn} />
+      )}
+      {stage.name === 'failed' && <CrashScreen onRetry={restart} />}
+      {(stage.name === 'otherTab' || stage.name === 'insecure') && <ObstacleScreen obstacle={stage.name} />}
+    </Frame>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <CurrentStage />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,2 @@
+/** Only Android needs a font of ours. */
+export const loadFonts = (): Promise<void> => Promise.resolve();

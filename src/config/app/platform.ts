@@ -1,0 +1,25 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
+import type { Palette } from '../../shared/app/theme/tokens';
+import type { ThemeChoice } from '../../shared/model/appearance';
+import type { Lang } from '../../shared/model/languages';
+import { loadFonts } from './fonts';
+
+/** Why the app cannot keep data here. Only browsers have such reasons. */
+export type Obstacle = 'otherTab' | 'insecure';
+
+void preventAutoHideAsync();
+
+/** Resolves once the app may open its database and draw. */
+export const prepareDevice = (_onObstacle: (obstacle: Obstacle) => void): Promise<void> => loadFonts();
+
+export const onFirstScreen = (): void => void hideAsync();
+
+/** Makes what the system draws, such as the keyboard and the window behind the app, match the app. */
+export function matchSystem(colors: Palette, choice: ThemeChoice, _lang: Lang): void {
+  Appearance.setColorScheme(choice === 'system' ? 'unspecified' : colors.scheme);
+  void setBackgroundColorAsync(colors.paper);
+}

@@ -1,0 +1,42 @@
+import { config } from 'zod';
+import type { Palette } from '../../shared/app/theme/tokens';
+import type { ThemeChoice } from '../../shared/model/appearance';
+import { directionOf, type Lang } from '../../shared/model/languages';
+
+export type Obstacle = 'otherTab' | 'insecure';
+
+// The content security policy forbids the code that zod would generate.
+config({ jitless: true });
+
+/** After a reload the page before this one takes a moment to let go. */
+const OTHER_TAB_AFTER_MS = 500;
+
+let claimed: Promise<void> | undefined;
+
+/** Only one tab can open the database, so a second one waits for the first to close. */
+export function prepareDevice(onObstacle: (obstacle: Obstacle) => void): Promise<void> {
+  return (claimed ??= new Promise((resolve) => {
+    if (!window.isSecureContext) return onObstacle('insecure');
+    const waiting = setTimeout(() => onObstacle('otherTab'), OTHER_TAB_AFTER_MS);
+    void navigator.locks.request('newsvocab-tab', () => {
+      clearTimeout(waiting);
+      resolve();
+      return new Promise(() => undefined);
+    });
+  }));
+}
+
+export function onFirstScreen(): void {
+  // Left until the first screen is up, so that filling the offline cache does not hold it back.
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+}
+
+export function matchSystem(colors: Palette, _choice: ThemeChoice, lang: Lang): void {
+  const page = document.documentElement;
+  page.lang = lang;
+  page.dir = directionOf(lang);
+  page.style.colorScheme = colors.scheme;
+  page.style.setProperty('--paper', colors.paper);
+  page.style.setProperty('--accent', colors.accent);
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', colors.paper);
+}

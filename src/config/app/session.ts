@@ -1,0 +1,120 @@
+import {
+  forgetToken,
+  forgetUser,
+  loadDeviceAccounts,
+  rememberSignIn,
+  type Credentials,
+} from '../../features/account/app/deviceAccounts';
+import { acceptProfile, loadProfile } from '../../features/account/app/profileStorage';
+import type { Profile } from '../../features/account/model/profile';
+import type { User } from '../../features/account/model/signIn';
+import { adoptEarlierData } from '../../features/sync/app/adoptEarlierData';
+import { startSync } from '../../features/sync/app/syncEngine';
+import { loadWaiting } from '../../features/sync/app/waitingChanges';
+import type { SyncReply } from '../../features/sync/model/protocol';
+import { openLocalDatabase, type LocalDatabase } from '../../shared/app/database/localDatabase';
+import { connectivitySlice } from '../../shared/app/http/connectivity';
+import { createHttpClient, RequestError } from '../../shared/app/http/httpClient';
+import type { Services } from '../../shared/app/store/services';
+import { syncStatusChanged } from '../../shared/app/syncStatusSlice';
+import { API_URL } from './apiUrl';
+import { keepFresh } from './keepFresh';
+import { createStore, type AppStore } from './store';
+
+/** A signed-in learner's running app. */
+export interface Session {
+  user: User;
+  services: Services;
+  store: AppStore;
+  syncNow(): Promise<boolean>;
+  /** Signs out unless changes would be lost, and gives how many those are. */
+  signOut(options: { discardChanges: boolean }): Promise<{ waiting: number }>;
+  deleteAccount(): Promise<void>;
+}
+
+/** Takes over what this device holds under an earlier id of the same address, after a restored backup. */
+async function adoptEarlierIds(db: LocalDatabase, user: User): Promise<void> {
+  const { users } = await loadDeviceAccounts();
+  for (const { id } of users.filter(({ id, email }) => email === user.email && id !== user.id)) {
+    const earlier = await openLocalDatabase(id);
+    await adoptEarlierData(db, earlier);
+    await earlier.erase();
+    await forgetUser(id);
+  }
+}
+
+/**
+ * Opens the learner's database and starts syncing. `profile` comes with a new sign-in.
+ * `onEnding` gets a promise that settles once the device is ready for another sign-in.
+ */
+export async function openSession(
+  { user, token, profile }: Credentials & { profile?: Profile },
+  onEnding: (ended: Promise<void>) => void,
+): Promise<Session> {
+  const db = await openLocalDatabase(user.id);
+  if (profile) {
+    await db.write((transaction) => acceptProfile(transaction, profile));
+    await rememberSignIn({ user, token });
+  }
+  await adoptEarlierIds(db, user);
+
+  const requests = new AbortController();
+  const http = createHttpClient({
+    apiUrl: API_URL,
+    token,
+    signal: requests.signal,
+    onReachable: (reachable) => store.dispatch(connectivitySlice.actions.reachabilityChanged(reachable)),
+    onUnauthorised: ({ code }) => end({ erase: code === 'account_deleted' }),
+  });
+  const services = { db, http, apiUrl: API_URL };
+  const store = createStore(services, await loadProfile(db));
+  const sync = startSync({
+    db,
+    send: async (request) => (await http.post<SyncReply>('/sync', request)).data,
+    onStatus: (change) => store.dispatch(syncStatusChanged(change)),
+  });
+  const stopRefreshing = keepFresh(store, services, sync);
+
+  async function close(erase: boolean): Promise<void> {
+    stopRefreshing();
+    await sync.stop();
+    // The token goes last: an erasure that is cut short is then finished at the next start.
+    await (erase ? db.erase() : db.close());
+    await (erase ? forgetUser(user.id) : forgetToken());
+  }
+  function end({ erase }: { erase: boolean }): void {
+    if (requests.signal.aborted) return;
+    requests.abort();
+    onEnding(close(erase));
+  }
+
+  return {
+    user,
+    services,
+    store,
+    syncNow: sync.syncNow,
+    async signOut({ discardChanges }) {
+      if (!discardChanges) {
+        await sync.syncNow();
+        if (requests.signal.aborted) return { waiting: 0 };
+        const { waitingCount } = await loadWaiting(db);
+        if (waitingCount > 0) return { waiting: waitingCount };
+      }
+      // Not waited for: without a connection the token still leaves the device.
+      createHttpClient({ apiUrl: API_URL, token })
+        .post('/auth/sign-out', {})
+        .catch(() => undefined);
+      end({ erase: true });
+      return { waiting: 0 };
+    },
+    async deleteAccount() {
+      try {
+        await http.delete('/account');
+      } catch (error) {
+        // An earlier try succeeded, and only its reply was lost.
+        if (!(error instanceof RequestError && error.code === 'account_deleted')) throw error;
+      }
+      end({ erase: true });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import { loadDeviceAccounts } from '../../features/account/app/deviceAccounts';
+import type { SignInReply } from '../../features/account/model/signIn';
+import { prepareDevice, type Obstacle } from './platform';
+import { openSession, type Session } from './session';
+
+export type Stage =
+  | { name: 'starting' | 'failed' | Obstacle }
+  | { name: 'welcome'; lastEmail: string | undefined }
+  | { name: 'signedIn'; session: Session };
+
+interface Stages {
+  stage: Stage;
+  signIn(reply: SignInReply): Promise<void>;
+  restart(): void;
+}
+
+/** Where the app is between starting, signing in and signing out. */
+export function useStage(): Stages {
+  const [stage, setStage] = useState<Stage>({ name: 'starting' });
+
+  const start = useCallback(function start(after: Promise<void> = Promise.resolve()): void {
+    async function nextStage(): Promise<Stage> {
+      await after;
+      await prepareDevice((name) => setStage({ name }));
+      const { signedIn, users } = await loadDeviceAccounts();
+      if (!signedIn) return { name: 'welcome', lastEmail: users[0]?.email };
+      return { name: 'signedIn', session: await openSession(signedIn, start) };
+    }
+    setStage({ name: 'starting' });
+    nextStage().then(setStage, (error: unknown) => {
+      console.error(error);
+      setStage({ name: 'failed' });
+    });
+  }, []);
+
+  useEffect(() => start(), [start]);
+
+  return {
+    stage,
+    signIn: async (reply) => setStage({ name: 'signedIn', session: await openSession(reply, start) }),
+    restart: () => start(),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Messages } from '../message';
+
+export const levelNames = {
+  beginner: {
+    en: 'Beginner',
+    es: 'Principiante',
+    fr: 'Débutant',
+    de: 'Anfänger',
+    pt: 'Iniciante',
+    ru: 'Начальный',
+    zh: '初级',
+    ja: '初級',
+    hi: 'शुरुआती',
+    ar: 'مبتدئ',
+  },
+  intermediate: {
+    en: 'Intermediate',
+    es: 'Intermedio',
+    fr: 'Intermédiaire',
+    de: 'Mittelstufe',
+    pt: 'Intermediário',
+    ru: 'Средний',
+    zh: '中级',
+    ja: '中級',
+    hi: 'मध्यम',
+    ar: 'متوسط',
+  },
+  advanced: {
+    en: 'Advanced',
+    es: 'Avanzado',
+    fr: 'Avancé',
+    de: 'Oberstufe',
+    pt: 'Avançado',
+    ru: 'Продвинутый',
+    zh: '高级',
+    ja: '上級',
+    hi: 'उन्नत',
+    ar: 'متقدّم',
+  },
+} satisfies Messages;

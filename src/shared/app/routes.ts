@@ -1,0 +1,20 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Level } from '../model/levels';
+
+export type TabRoutes = { Today: undefined; Review: undefined; Deck: undefined; Progress: undefined };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Archive: undefined;
+  Reader: { storyId: string; level?: Level };
+  Card: { cardId: string };
+  Settings: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns our routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged with the library's interface
+    interface RootParamList extends StackRoutes {}
+  }
+}

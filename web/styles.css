@@ -1,0 +1,33 @@
+@import '@fontsource-variable/source-serif-4/wght.css';
+
+@font-face {
+  font-family: Ionicons;
+  font-display: block;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--paper, Canvas);
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
