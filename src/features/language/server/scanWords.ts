@@ -29,3 +29,19 @@ export function scanWords(text: string): Word[] {
   }
   return words;
 }
+
+const UNSPACED_START = new RegExp(`^[${UNSPACED}]`, 'u');
+
+/** Whether a scanned word is a run of Chinese or Japanese characters. */
+export const isUnspaced = (word: string): boolean => UNSPACED_START.test(word);
+
+/** "185cm" is a number and a unit. */
+export function splitUnit(word: Word): Word[] {
+  const [, number, unit] = /^(\d[\d.,]*)([a-z]+)$/.exec(word.text) ?? [];
+  if (!number || !unit) return [word];
+  const middle = word.start + number.length;
+  return [
+    { start: word.start, end: middle, text: number },
+    { start: middle, end: word.end, text: unit },
+  ];
+}

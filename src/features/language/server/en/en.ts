@@ -1,0 +1,89 @@
+import type { Pos, Token } from '../../../../shared/model/tokens';
+import { loadFrequency } from '../frequency';
+import type { Language, Word } from '../language';
+import { wordSet } from '../wordSet';
+import { CLITIC, guessLemma, loadLexicon, OPEN_CLASSES } from './lexicon';
+import { createTagger } from './partsOfSpeech';
+import { linkPhrasalVerbs } from './phrasalVerbs';
+
+const CONTRACTED: Record<string, string> = {
+  "won't": 'will',
+  "can't": 'can',
+  "shan't": 'shall',
+  "ain't": 'be',
+  cannot: 'can',
+};
+const BOUND_PREFIXES = wordSet(
+  'anti bi co counter cross de e ex inter mid mini multi neo non post pre pro re semi sub un vice',
+);
+const DERIVED =
+  /^(?:un|re|non|anti|co|de|pre|pro|sub|over|under|mis|inter|cyber|multi|micro|super|ex|mid|post|eco|bio)-?(?=.{4})/;
+const COMMON_ZIPF = 4.5;
+
+export function loadLanguage(): Language {
+  const lexicon = loadLexicon();
+  const frequency = loadFrequency('en');
+  const tag = createTagger(lexicon);
+  const isListed = (word: string): boolean => OPEN_CLASSES.some((pos) => lexicon.find(word, pos));
+
+  /** "well-known" and "co-founder" are words; "London-based" is two. */
+  function splitCompound(word: Word): Word[] {
+    if (!word.text.includes('-')) return [word];
+    const lower = word.text.toLowerCase().replace(CLITIC, '');
+    const parts = word.text.split('-');
+    const isCode = /^\p{Lu}+-\d+$|^[\d-]+$/u.test(word.text);
+    if (isCode || isListed(lower) || (parts.length === 2 && BOUND_PREFIXES.has(lower.split('-')[0] ?? '')))
+      return [word];
+    let start = word.start;
+    return parts.map((text) => {
+      start += text.length + 1;
+      return { start: start - text.length - 1, end: start - 1, text };
+    });
+  }
+
+  function lemmaOf(text: string, pos: Pos): string {
+    const written = text.replace(CLITIC, '');
+    const lower = written.toLowerCase();
+    if (Object.hasOwn(CONTRACTED, text.toLowerCase())) return CONTRACTED[text.toLowerCase()] ?? lower;
+    if (pos === 'PROPN' || pos === 'NUM' || pos === 'X') return pos === 'NUM' && !/\d/.test(lower) ? lower : written;
+    if (lower === 'i') return 'I';
+    if (lower === 'an') return 'a';
+    if (pos === 'ADV' && (lower === 'better' || lower === 'best')) return 'well';
+    if (pos === 'AUX') return lexicon.find(lower, 'VERB')?.lemma ?? lower;
+    if (!OPEN_CLASSES.includes(pos)) return lower;
+    if (/^\p{Lu}{2,}s$/u.test(written)) return written.slice(0, -1);
+    const capitalised = written === lower ? undefined : lexicon.find(written, pos);
+    if (capitalised && (pos === 'ADJ' ? !lexicon.find(lower, pos) : !isListed(lower))) return capitalised.lemma;
+    const entry = lexicon.find(lower, pos);
+    if (entry) return entry.lemma;
+    if (/^\p{Lu}{2,}$/u.test(written)) return written;
+    return isListed(lower) && !/s$|ed$|ing$/.test(lower) ? lower : guessLemma(lower, pos);
+  }
+
+  function knowsWord(written: string): boolean {
+    const lower = written.toLowerCase();
+    if (/\d/.test(written) || isListed(lower) || isListed(written) || isListed(lower.replace(DERIVED, ''))) return true;
+    // The frequency list has no case: an unlisted name counts only with its capital.
+    const isName = lexicon.isHeadword(lower.charAt(0).toUpperCase() + lower.slice(1));
+    return frequency(lower) >= (isName && written === lower ? COMMON_ZIPF + 1 : 1);
+  }
+
+  return {
+    tokenize(sentence, scanned) {
+      const words = scanned.flatMap(splitCompound);
+      const tags = tag(sentence, words);
+      const tokens = words.map(({ start, end, text }, at): Token => {
+        const pos = tags[at] ?? 'X';
+        return { start, end, lemma: lemmaOf(text, pos), pos };
+      });
+      linkPhrasalVerbs(sentence, tokens, lexicon.isHeadword);
+      return tokens;
+    },
+    knows: (surface) =>
+      knowsWord(surface) ||
+      surface
+        .replace(CLITIC, '')
+        .split('-')
+        .every((part) => BOUND_PREFIXES.has(part) || knowsWord(part)),
+  };
+}

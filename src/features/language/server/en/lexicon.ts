@@ -1,0 +1,87 @@
+import type { Pos } from '../../../../shared/model/tokens';
+import { wordSet } from '../wordSet';
+import { loadWordTable } from '../wordTable';
+
+export interface Entry {
+  lemma: string;
+  /** How often the lemma was met as this part of speech in WordNet's tagged texts. */
+  uses: number;
+}
+
+export interface Lexicon {
+  isHeadword(word: string): boolean;
+  /** The likeliest dictionary word of this part of speech that `form` can be. Case counts. */
+  find(form: string, pos: Pos): Entry | undefined;
+}
+
+export const CLITIC = /(?<=.)(?:n't|'(?:s|re|ve|ll|d|m))$/i;
+export const OPEN_CLASSES: readonly Pos[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
+
+type Inflection = [ending: RegExp, replacement: string];
+
+const PLURALS: Inflection[] = [
+  [/([^s])s$/, '$1'],
+  [/(s|x|z|ch|sh|o)es$/, '$1'],
+  [/ies$/, 'y'],
+];
+const stemsBefore = (ending: string): Inflection[] => [
+  [new RegExp(`${ending}$`), 'e'],
+  [new RegExp(`${ending}$`), ''],
+  [new RegExp(`([^aeiou])\\1${ending}$`), '$1'],
+  [new RegExp(`i${ending}$`), 'y'],
+];
+const INFLECTIONS: Partial<Record<Pos, Inflection[]>> = {
+  NOUN: [...PLURALS, [/men$/, 'man'], [/children$/, 'child']],
+  VERB: [...PLURALS, ...stemsBefore('ed'), ...stemsBefore('ing')],
+  ADJ: stemsBefore('e(?:r|st)'),
+  ADV: stemsBefore('e(?:r|st)'),
+};
+
+// Words that look inflected, but that a learner looks up as they stand.
+const OWN_LEMMAS = wordSet(`news data media politics economics physics mathematics ethics athletics electronics genetics
+  logistics series species means headquarters clothes thanks goods savings earnings surroundings outskirts premises
+  proceedings customs remains odds jeans trousers pants sunglasses congratulations diabetes measles graffiti dice capita
+  more most less least further former latter upper inner outer elder later latest utmost bitter proper modest honest
+  earnest owner number liver stranger offer`);
+const MOSTLY_PAST = wordSet('fell saw found felt');
+
+/** A one-syllable stem that ends consonant, vowel, consonant would have doubled it: "hoping" is not "hop". */
+const wouldDouble = (stem: string): boolean => /^[^aeiou]*[aeiou][^aeiouwxy]$/.test(stem);
+
+export function loadLexicon(): Lexicon {
+  const table = loadWordTable('en-words.tsv');
+  const rows = (word: string, pos: Pos): string[][] => table.get(word).filter(([rowPos]) => rowPos === pos);
+
+  function find(form: string, pos: Pos): Entry | undefined {
+    const listed = rows(form, pos).map(([, uses, lemma]) => ({ lemma: lemma || form, uses: Number(uses) }));
+    const itself = listed.find(({ lemma }) => lemma === form);
+    const irregular = listed.find(({ lemma }) => lemma !== form);
+    if (OWN_LEMMAS.has(form) && pos !== 'VERB')
+      return itself ?? (pos === 'NOUN' && irregular ? { ...irregular, lemma: form } : undefined);
+    if (irregular) return itself && itself.uses > irregular.uses && !MOSTLY_PAST.has(form) ? itself : irregular;
+
+    let best: Entry | undefined;
+    for (const [ending, replacement] of INFLECTIONS[pos] ?? []) {
+      const lemma = form.replace(ending, replacement);
+      if (lemma === form || lemma.length < 2 || (replacement === '' && wouldDouble(lemma))) continue;
+      const row = rows(lemma, pos).find(([, , irregularOf]) => !irregularOf);
+      if (row && (!best || Number(row[1]) > best.uses)) best = { lemma, uses: Number(row[1]) };
+    }
+    if (!itself || !best) return best ?? itself;
+    const looksInflected = pos === 'NOUN' ? !/(?:us|is|as|os)$/.test(form) : pos !== 'VERB';
+    return looksInflected && best.uses >= itself.uses / 2 ? best : itself;
+  }
+
+  return { isHeadword: (word) => table.has(word), find };
+}
+
+/** The dictionary form of a word that no dictionary has, by the regular rules. */
+export function guessLemma(form: string, pos: Pos): string {
+  if (pos === 'VERB' && /...(?:ed|ing)$/.test(form)) {
+    const stem = form.replace(/ied$/, 'y').replace(/(?:ed|ing)$/, '');
+    if (/([^aeiouslfz])\1$/.test(stem)) return stem.slice(0, -1);
+    return /(?:[iy][sz]|[^aeo]at|[cuv]|[^aeiou]l|[^n]g)$/.test(stem) && !stem.endsWith('ll') ? `${stem}e` : stem;
+  }
+  if ((pos !== 'VERB' && pos !== 'NOUN') || OWN_LEMMAS.has(form) || /(?:ss|us|is|ics)$|^..s$/.test(form)) return form;
+  return form.replace(/(?<=...)ies$/, 'ys').replace(/(?<=x|ch|sh|ss)es$|s$/, '');
+}

@@ -1,0 +1,20 @@
+import { loadWordTable } from '../wordTable';
+
+export interface Entry {
+  /** The usual reading, a syllable for each character. Empty where CC-CEDICT lacks the word. */
+  syllables: string[];
+  /** jieba's one tag for the word (n, v, vn, a, d, …), or empty. */
+  tag: string;
+  /** A letter for each English gloss: n, v, a, d or q (classifier). A lone N is a name. */
+  glosses: string;
+}
+
+export type Lexicon = (word: string) => Entry | undefined;
+
+export function loadLexicon(): Lexicon {
+  const table = loadWordTable('zh-words.tsv');
+  return (word) => {
+    const [reading, tag = '', glosses = ''] = table.get(word)[0] ?? [];
+    return reading === undefined ? undefined : { syllables: reading ? reading.split(' ') : [], tag, glosses };
+  };
+}

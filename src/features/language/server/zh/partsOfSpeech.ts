@@ -1,0 +1,159 @@
+import type { Pos } from '../../../../shared/model/tokens';
+import type { Word } from '../language';
+import { wordSet } from '../wordSet';
+import { looksLikeName, NUMERAL } from './characters';
+import type { Entry } from './lexicon';
+
+export interface ChineseWord extends Word {
+  entry?: Entry;
+}
+
+const FIXED_WORDS: [Pos, string][] = [
+  ['PART', '的 地 得 之 所 吗 呢 吧 啊 呀 嘛 们'],
+  ['AUX', '了 着 过 被 会 能 可以 可 能够 要 应 应该 应当 必须 可能 愿意 不能 不会 不可 须 得以 不得 未能 想要'],
+  [
+    'PRON',
+    '我 你 您 他 她 它 我们 你们 他们 她们 它们 咱们 自己 其 此 谁 什么 这 那 这里 那里 哪里 这样 那样 大家 彼此',
+  ],
+  ['DET', '这些 那些 每 各 该 某 任何 所有 其他 其它 另 整个 哪 哪些 全'],
+  ['CCONJ', '和 与 及 以及 或 或者 或是 跟'],
+  [
+    'SCONJ',
+    '但 但是 可是 而 而且 并且 然而 不过 因此 所以 如果 虽然 尽管 即使 只要 无论 不仅 于是 且 则 却 并 若 从而 然后 此外',
+  ],
+  ['ADP', '于 从 对 把 向 对于 关于 由于 因为 因 为了 除了 自 据 按照 随着 往 比'],
+  [
+    'VERB',
+    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 给 例如 只有 总是 无法 如同 身为',
+  ],
+  [
+    'ADV',
+    '不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断',
+  ],
+  ['ADJ', '一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 相关 相同 相似'],
+  [
+    'NOUN',
+    '等 中 上 下 里 内 外 前 后 时 年 月 日 号 岁 其中 目前 现在 当时 今天 现 之后 之前 以后 以前 之间 同时 此时 本地 当地 一切',
+  ],
+];
+const FIXED = new Map(FIXED_WORDS.flatMap(([pos, words]) => [...wordSet(words)].map((word) => [word, pos])));
+
+const OPEN = ['NOUN', 'VERB', 'ADJ', 'ADV'] as const;
+type Scores = [noun: number, verb: number, adjective: number, adverb: number];
+const NO_EVIDENCE: Scores = [0, 0, 0, 0];
+
+const BY_JIEBA_TAG: Partial<Record<string, Scores>> = {
+  n: [2, 0, 0, 0],
+  v: [0.2, 1.5, 0, 0],
+  vn: [2, 0.8, 0, 0],
+  a: [0, 0, 3.5, 0.8],
+  i: [0, 2.5, 0, 0],
+  l: [0.5, 1, 0, 0],
+  ad: [0, 0, 3, 3],
+  an: [1.5, 0, 3, 0],
+  b: [1, 0, 2.5, 0.5],
+  z: [0, 0, 3, 0],
+  d: [0, 0, 0.5, 3.2],
+  c: [0, 0, 0, 3],
+  p: [0, 2, 0, 0],
+  q: [2, 0, 0, 0],
+  m: [2, 0, 0, 0],
+  t: [4, 0, 0, 0],
+  f: [4, 0, 0, 0],
+  s: [4, 0, 0, 0],
+};
+const GLOSS_WEIGHTS: Scores = [1.8, 2.6, 1.2, 2.2];
+
+const BEFORE_VERB = wordSet('所 被 地 来 去 以 而 并 则 却 且');
+const DEGREE = wordSet('很 最 更 非常 太 较 十分 相当 比较 极 更加 越来越 如此 特别');
+const TAKES_ACTION_NOUN = wordSet('进行 受到 得到 做出 作出 予以 加以 展开 开展 接受 提供 获得 遭到 有 没有 经过');
+const ASPECT = wordSet('了 着 过');
+
+function lexicalScores({ tag, glosses }: Entry): Scores {
+  const byTag = BY_JIEBA_TAG[tag] ?? BY_JIEBA_TAG[tag.charAt(0)] ?? NO_EVIDENCE;
+  const share = (letters: RegExp): number => (glosses.match(letters)?.length ?? 0) / (glosses.length || 1);
+  const shares = [share(/[nq]/g), share(/v/g), share(/a/g), share(/d/g)];
+  return byTag.map((score, at) => score + (GLOSS_WEIGHTS[at] ?? 0) * Math.sqrt(shares[at] ?? 0)) as Scores;
+}
+
+const likeliest = (scores: Scores): Pos => OPEN[scores.indexOf(Math.max(...scores))] ?? 'NOUN';
+
+function fixedPos({ text, entry }: ChineseWord): Pos | undefined {
+  if (/^\d/.test(text) || NUMERAL.test(text)) return 'NUM';
+  if (!entry) return /^\p{Ll}/u.test(text) ? 'X' : /^\p{sc=Han}/u.test(text) && !looksLikeName(text) ? 'NOUN' : 'PROPN';
+  if (entry.glosses === 'N' || (!entry.glosses && /^n[rs]/.test(entry.tag) && looksLikeName(text))) return 'PROPN';
+  return FIXED.get(text) ?? (entry.tag === 'r' && !entry.glosses.includes('v') ? 'PRON' : undefined);
+}
+
+interface Neighbour {
+  text: string;
+  pos: Pos;
+}
+
+function contextScores(word: string, before?: Neighbour, after?: Neighbour): Scores[] {
+  const clues: Scores[] = [];
+  const clue = (fits: boolean, ...scores: Scores): unknown => fits && clues.push(scores);
+  const previous = before?.text ?? '';
+  const next = after?.text ?? '';
+  const nounFollows = after?.pos === 'NOUN' || after?.pos === 'PROPN';
+  clue(previous === '的' || previous === '之', 2.5, -1.5, nounFollows ? 2 : 0, -1);
+  clue(
+    before?.pos === 'NUM' || before?.pos === 'DET' || /^[这那]$/.test(previous),
+    word.length === 1 ? 4 : 1.5,
+    0,
+    0.5,
+    0,
+  );
+  clue(before?.pos === 'ADJ', 1.5, 0, 0, 0);
+  clue(DEGREE.has(previous), -2, 0, 2.5, 0);
+  clue(
+    before?.pos === 'ADV' || (before?.pos === 'AUX' && !ASPECT.has(previous)) || BEFORE_VERB.has(previous),
+    -1.5,
+    1.2,
+    0,
+    0.5,
+  );
+  clue(before?.pos === 'PRON', 0, 0.7, 0, 0.5);
+  clue(TAKES_ACTION_NOUN.has(previous), 2, 0, 1, 0);
+  clue(ASPECT.has(next), -1, 3, 0, -2);
+  clue(/^[于在为到成给]$/.test(next), 0, 1, 0, 0);
+  clue(after?.pos === 'NUM' || after?.pos === 'PRON' || after?.pos === 'DET' || after?.pos === 'PROPN', 0, 1, 0, 0);
+  clue(after?.pos === 'VERB' || after?.pos === 'AUX' || after?.pos === 'ADP', 0.6, 0, -1, 1.5);
+  clue(before?.pos === 'CCONJ', 0.8, 0, 0, 0);
+  clue(after?.pos === 'ADV', 1, 0, -0.5, 0.5);
+  clue(nounFollows, word.length === 2 && next.length > 1 ? 0.6 : 0, 0, 0.7, -1);
+  clue(before?.pos === 'VERB' && previous.length > 1, 0.8, 0, 0, 0);
+  clue(
+    before?.pos === 'NOUN' && previous.length > 1 && (!after || next === '的' || after.pos === 'CCONJ'),
+    0.8,
+    0,
+    0,
+    0,
+  );
+  clue(next === '的', 0, 0, 1, -2);
+  clue(next === '地', -2, 0, 2, 1);
+  clue(!after, 0.3, 0, 0, -3);
+  return clues;
+}
+
+/** Chinese words do not show their class, so the dictionaries' evidence is weighed against the neighbours'. */
+export function tagWords(words: readonly ChineseWord[]): Pos[] {
+  const fixed = words.map(fixedPos);
+  const lexical = words.map(({ entry }) => (entry ? lexicalScores(entry) : NO_EVIDENCE));
+  const tags = lexical.map((scores, at) => fixed[at] ?? likeliest(scores));
+
+  words.forEach((word, at) => {
+    if (fixed[at]) return;
+    const neighbour = (index: number): Neighbour | undefined => {
+      const other = words[index];
+      const touches = other && (other.end === word.start || other.start === word.end);
+      return touches ? { text: other.text, pos: tags[index] ?? 'X' } : undefined;
+    };
+    const scores: Scores = [...(lexical[at] ?? NO_EVIDENCE)];
+    for (const clue of contextScores(word.text, neighbour(at - 1), neighbour(at + 1))) {
+      clue.forEach((score, kind) => (scores[kind] = (scores[kind] ?? 0) + score));
+    }
+    tags[at] = likeliest(scores);
+  });
+  return tags;
+}

@@ -1,0 +1,55 @@
+import { Jieba } from '@node-rs/jieba';
+import type { Word } from '../language';
+import { isUnspaced, scanWords, splitUnit } from '../scanWords';
+import { readLanguageAsset } from '../wordTable';
+import { isTransliteration, NUMERAL, STANDS_ALONE } from './characters';
+import type { Lexicon } from './lexicon';
+
+const LONGEST_NAME = 9;
+
+export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] {
+  const jieba = Jieba.withDict(readLanguageAsset('zh-segments.txt'));
+
+  const isLoose = (piece: string): boolean => piece.length === 1 && !STANDS_ALONE.has(piece);
+  const mayBeInName = (piece: string): boolean =>
+    piece.length === 1
+      ? isLoose(piece) || /[里内]/.test(piece)
+      : /^N?$/.test(lexicon(piece)?.glosses ?? '') && !NUMERAL.test(piece);
+
+  function runLength(pieces: readonly string[], from: number, fits: (piece: string) => boolean): number {
+    let length = 0;
+    while (length < LONGEST_NAME && from + length < pieces.length && fits(pieces[from + length] ?? '')) length += 1;
+    return length;
+  }
+
+  /** The dictionary leaves the words that it lacks in pieces: foreign names, long numbers and new compounds. */
+  function joinUnlisted(pieces: readonly string[]): string[] {
+    const words: string[] = [];
+    for (let at = 0; at < pieces.length;) {
+      const number = runLength(pieces, at, (piece) => NUMERAL.test(piece));
+      const name = runLength(pieces, at, (piece) => isTransliteration(piece + piece) && mayBeInName(piece));
+      const isWholeName = name > 1 && pieces.slice(at, at + name).some((piece) => lexicon(piece)?.glosses !== 'N');
+      const whole = Math.max(number, isWholeName ? name : 0);
+      const length = whole > 1 ? whole : Math.max(1, runLength(pieces, at, isLoose));
+      const text = pieces.slice(at, at + length).join('');
+      // jieba's character model guesses well once it cannot reach the grammatical words around.
+      words.push(...(whole > 1 || length === 1 ? [text] : jieba.cut(text, true)));
+      at += length;
+    }
+    return words;
+  }
+
+  return (sentence) => {
+    const words = scanWords(sentence)
+      .filter(({ text }) => !isUnspaced(text))
+      .flatMap(splitUnit);
+    for (const { 0: run, index } of sentence.matchAll(/\p{sc=Han}+/gu)) {
+      let start = index;
+      for (const text of joinUnlisted(jieba.cut(run, false))) {
+        words.push({ start, end: start + text.length, text });
+        start += text.length;
+      }
+    }
+    return words.sort((a, b) => a.start - b.start);
+  };
+}
