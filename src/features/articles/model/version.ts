@@ -57,3 +57,6 @@ export const versionSchema = z.object({
   timings: z.array(timingSchema).nullable(),
 });
 export type Version = z.infer<typeof versionSchema>;
+
+/** A version's id as a request gives it. */
+export const versionIdSchema = z.string().regex(/^[\w-]{1,64}$/, "must be a version's id");

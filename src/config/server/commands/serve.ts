@@ -1,0 +1,33 @@
+import { hasReleasedStories } from '../../../features/newsroom/server/stories';
+import { openDatabase } from '../../../shared/server/database/openDatabase';
+import { contentRoutes } from '../contentRoutes';
+import { buildHttpServer } from '../httpServer';
+import { listen } from '../listen';
+import { createSchedule } from '../schedule';
+import { loadSettings } from '../settings';
+import { createWorkerProcess } from '../workerProcess';
+
+export async function serve({ pipeline }: { pipeline: boolean }): Promise<void> {
+  const settings = loadSettings();
+  const db = await openDatabase(settings);
+  const worker = createWorkerProcess(pipeline ? ['pipeline'] : []);
+  const schedule = createSchedule(db, () => void worker.perform({ kind: 'run' }));
+  const server = await buildHttpServer({
+    db,
+    settings,
+    contentRoutes: contentRoutes(db, (gap) => worker.perform({ kind: 'look-up', gap })),
+    onLanguagesChosen: () => void schedule.wake(),
+  });
+  server.addHook('onClose', async () => {
+    schedule.stop();
+    worker.stop();
+    await db.destroy();
+  });
+
+  if (!(await hasReleasedStories(db))) {
+    console.log('Preparing the sample edition…');
+    await worker.perform({ kind: 'sample' });
+  }
+  await listen(server, settings);
+  if (pipeline) await schedule.start();
+}

@@ -1,0 +1,10 @@
+import { withdrawStory } from '../../../features/newsroom/server/withdrawStory';
+import { openDatabase } from '../../../shared/server/database/openDatabase';
+import { loadSettings } from '../settings';
+import { plainLine } from '../terminal';
+
+export async function withdraw(idOrUrl: string): Promise<void> {
+  const db = await openDatabase(loadSettings());
+  const title = await withdrawStory(db, idOrUrl, new Date()).finally(() => db.destroy());
+  console.log(plainLine(`Withdrew "${title}". Phones drop it when they next refresh, and saved cards stay.`));
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { loadProfile } from '../../features/account/server/profiles';
+import { articleRoutes } from '../../features/articles/server/articleRoutes';
+import { lastPublishedAt } from '../../features/articles/server/contentRevision';
+import { audioRoutes } from '../../features/audio/server/audioRoutes';
+import { loadAudio } from '../../features/audio/server/narrationStore';
+import type { Gap } from '../../features/words/server/fillGap';
+import { loadGlossary } from '../../features/words/server/glossaries';
+import { lookupRoutes } from '../../features/words/server/lookupRoutes';
+import { isoTimeSchema } from '../../shared/model/time';
+import type { Db } from '../../shared/server/database/schema';
+import { HttpError } from '../../shared/server/errors';
+import type { Routes } from '../../shared/server/routes';
+
+const healthSchema = z.object({ status: z.literal('ok'), lastPublishedAt: isoTimeSchema.nullable() });
+
+/** Everything that the pipeline makes, and how it is doing. */
+export const contentRoutes =
+  (db: Db, fillGap: (gap: Gap) => Promise<void>): Routes =>
+  async (server) => {
+    const loadLanguages = (userId: string) => loadProfile(db, userId);
+    server.register(articleRoutes({ db, loadLanguages, loadGlossary, loadAudio }));
+    server.register(lookupRoutes({ db, loadLanguages, fillGap }));
+    server.register(audioRoutes(db));
+    server.get(
+      '/health',
+      {
+        config: { public: true },
+        schema: {
+          summary: 'Whether the database answers, and when a version was last published',
+          response: { 200: healthSchema },
+        },
+      },
+      async () => {
+        try {
+          return { status: 'ok' as const, lastPublishedAt: await lastPublishedAt(db) };
+        } catch {
+          throw new HttpError(503, 'database_unavailable', 'The database does not answer.');
+        }
+      },
+    );
+  };

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { langSchema, type Lang } from '../../../shared/model/languages';
+import { daySchema } from '../../../shared/model/time';
+import type { Db } from '../../../shared/server/database/schema';
+import { HttpError } from '../../../shared/server/errors';
+import type { Routes } from '../../../shared/server/routes';
+import { storyPageSchema } from '../model/story';
+import { versionIdSchema, versionSchema, type Glossary, type Timing, type Version } from '../model/version';
+import { listStories } from './listStories';
+import { createReplyCache } from './replyCache';
+import { findTranslation, requireVersion } from './versions';
+
+/** Both are null until onboarding. */
+export type LoadLanguages = (userId: string) => Promise<{ studyLang: Lang | null; nativeLang: Lang | null }>;
+
+export interface ArticleRouteParts {
+  db: Db;
+  loadLanguages: LoadLanguages;
+  loadGlossary(db: Db, versionId: string, nativeLang: Lang): Promise<Glossary | null>;
+  loadAudio(db: Db, versionId: string): Promise<{ audioUrl: string; timings: Timing[] } | null>;
+}
+
+async function assembleVersion(parts: ArticleRouteParts, id: string, nativeLang: Lang | null): Promise<Version> {
+  const { db, loadGlossary, loadAudio } = parts;
+  const version = await requireVersion(db, id);
+  const [translation, glossary, audio] = await Promise.all([
+    nativeLang && findTranslation(db, version, nativeLang),
+    nativeLang && loadGlossary(db, id, nativeLang),
+    loadAudio(db, id),
+  ]);
+  return { ...version, translation, glossary, audioUrl: audio?.audioUrl ?? null, timings: audio?.timings ?? null };
+}
+
+export const articleRoutes =
+  (parts: ArticleRouteParts): Routes =>
+  async (server) => {
+    const { db, loadLanguages } = parts;
+    const sendCached = createReplyCache(db);
+
+    server.get(
+      '/articles',
+      {
+        schema: {
+          summary: 'The stories of one day, or of the latest days',
+          querystring: z.object({ lang: langSchema, date: daySchema, before: daySchema }).partial(),
+          response: { 200: storyPageSchema },
+        },
+      },
+      async (request, reply) => {
+        const { date, before } = request.query;
+        const lang = request.query.lang ?? (await loadLanguages(request.userId)).studyLang;
+        if (!lang) throw new HttpError(400, 'invalid_request', 'lang is required until a study language is chosen.');
+        return sendCached(reply, `${lang} ${date} ${before}`, () => listStories(db, { lang, date, before }));
+      },
+    );
+
+    server.get(
+      '/versions/:id',
+      {
+        schema: {
+          summary: 'A version with its tokens, translation, glossary and audio',
+          params: z.object({ id: versionIdSchema }),
+          querystring: z.object({ native: langSchema.optional() }),
+          response: { 200: versionSchema },
+        },
+      },
+      async (request, reply) => {
+        const { id } = request.params;
+        const nativeLang = request.query.native ?? (await loadLanguages(request.userId)).nativeLang;
+        return sendCached(reply, `${id}/${nativeLang}`, () => assembleVersion(parts, id, nativeLang));
+      },
+    );
+  };

@@ -1,0 +1,31 @@
+import type { Db } from '../../../shared/server/database/schema';
+
+/**
+ * Every change to what learners are served goes through here. Raising the revision tells each process that its
+ * cached replies are stale, and the lock on that row makes such changes take turns.
+ */
+export function changeContent<Result>(db: Db, change: (transaction: Db) => Promise<Result>): Promise<Result> {
+  const raiseAndChange = async (transaction: Db): Promise<Result> => {
+    await transaction
+      .insertInto('contentState')
+      .values({ id: 1, revision: 1 })
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet((eb) => ({ revision: eb('contentState.revision', '+', 1) })),
+      )
+      .execute();
+    return change(transaction);
+  };
+  return db.isTransaction ? raiseAndChange(db) : db.transaction().execute(raiseAndChange);
+}
+
+/** The query is compiled once, as it runs for every request. */
+export function revisionReader(db: Db): () => Promise<number> {
+  const query = db.selectFrom('contentState').select('revision').compile();
+  return async () => (await db.executeQuery(query)).rows[0]?.revision ?? 0;
+}
+
+/** The sample edition does not count. */
+export async function lastPublishedAt(db: Db): Promise<string | null> {
+  const state = await db.selectFrom('contentState').select('lastPublishedAt').executeTakeFirst();
+  return state?.lastPublishedAt ?? null;
+}

@@ -1,0 +1,71 @@
+import type { Selectable } from 'kysely';
+import { v5 as uuidV5 } from 'uuid';
+import type { Lang } from '../../../shared/model/languages';
+import { LEVELS, type Level } from '../../../shared/model/levels';
+import type { Db, Tables } from '../../../shared/server/database/schema';
+import { HttpError } from '../../../shared/server/errors';
+import type { Translation, Version } from '../model/version';
+
+/** The part of a version that never changes. */
+export type PublishedVersion = Omit<Version, 'translation' | 'glossary' | 'audioUrl' | 'timings'>;
+export type VersionAnalysis = Pick<Version, 'titleTokens' | 'tokens' | 'sentences'>;
+export type Text = Pick<Version, 'title' | 'paragraphs'>;
+
+/** Which of a story's thirty texts. */
+export interface VersionSlot {
+  storyId: string;
+  lang: Lang;
+  level: Level;
+}
+
+/** Derived, so that no slot can be published twice. */
+export const versionIdOf = ({ storyId, lang, level }: VersionSlot): string => uuidV5(`${lang}:${level}`, storyId);
+
+export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
+  LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level);
+
+function fromRow({ storyId, paragraphs, analysis, ...row }: Selectable<Tables['versions']>): PublishedVersion {
+  return {
+    ...row,
+    sourceArticleId: storyId,
+    paragraphs: JSON.parse(paragraphs) as string[],
+    ...(JSON.parse(analysis) as VersionAnalysis),
+  };
+}
+
+export async function findVersion(db: Db, id: string): Promise<PublishedVersion | null> {
+  const row = await db.selectFrom('versions').selectAll().where('id', '=', id).executeTakeFirst();
+  return row ? fromRow(row) : null;
+}
+
+export async function requireVersion(db: Db, id: string): Promise<PublishedVersion> {
+  const version = await findVersion(db, id);
+  if (!version) throw new HttpError(404, 'not_found', 'There is no such version, or its story was withdrawn.');
+  return version;
+}
+
+/** The levels that are ready, easiest first. */
+export async function loadStoryVersions(db: Db, storyId: string, lang: Lang): Promise<PublishedVersion[]> {
+  const rows = await db
+    .selectFrom('versions')
+    .selectAll()
+    .where('storyId', '=', storyId)
+    .where('lang', '=', lang)
+    .execute();
+  return rows.map(fromRow).sort(byLevel);
+}
+
+export async function findText(db: Db, slot: VersionSlot): Promise<Text | null> {
+  const row = await db
+    .selectFrom('versions')
+    .select(['title', 'paragraphs'])
+    .where('id', '=', versionIdOf(slot))
+    .executeTakeFirst();
+  return row ? { title: row.title, paragraphs: JSON.parse(row.paragraphs) as string[] } : null;
+}
+
+export async function findTranslation(db: Db, version: PublishedVersion, lang: Lang): Promise<Translation | null> {
+  if (lang === version.lang) return null;
+  const text = await findText(db, { storyId: version.sourceArticleId, lang, level: version.level });
+  return text && { versionId: version.id, targetLang: lang, ...text };
+}

@@ -1,0 +1,68 @@
+import type { Level } from '../../../shared/model/levels';
+import { toIsoTime, utcDay } from '../../../shared/model/time';
+import type { Db } from '../../../shared/server/database/schema';
+import { changeContent } from '../../articles/server/contentRevision';
+import {
+  findVersion,
+  versionIdOf,
+  type PublishedVersion,
+  type Text,
+  type VersionAnalysis,
+  type VersionSlot,
+} from '../../articles/server/versions';
+import { loadAnalyser } from '../../language/server/loadAnalyser';
+
+/** A learner's pace, well below a native reader's. */
+const WORDS_A_MINUTE: Record<Level, number> = { beginner: 70, intermediate: 100, advanced: 140 };
+
+/**
+ * Tokenises a text that has passed its checks, and makes it readable. A slot that is already filled keeps its
+ * version. Null if the story was withdrawn meanwhile.
+ */
+export async function publishVersion(
+  db: Db,
+  slot: VersionSlot,
+  { title, paragraphs }: Text,
+  now: Date = new Date(),
+): Promise<PublishedVersion | null> {
+  const { storyId, lang, level } = slot;
+  const analyser = await loadAnalyser(lang);
+  const analysed = paragraphs.map((paragraph) => analyser.analyse(paragraph));
+  const analysis: VersionAnalysis = {
+    titleTokens: analyser.analyse(title).tokens,
+    tokens: analysed.map(({ tokens }) => tokens),
+    sentences: analysed.map(({ sentences }) => sentences),
+  };
+  const wordCount = analysis.tokens.flat().length;
+  const id = versionIdOf(slot);
+
+  return changeContent(db, async (transaction) => {
+    const story = await transaction
+      .selectFrom('stories')
+      .select(['releasedAt', 'fetchedAt', 'isSample'])
+      .where('id', '=', storyId)
+      .where('withdrawnAt', 'is', null)
+      .executeTakeFirst();
+    if (!story) return null;
+    const releasedAt = story.releasedAt ?? (story.isSample ? story.fetchedAt : toIsoTime(now));
+    await transaction.updateTable('stories').set({ releasedAt }).where('id', '=', storyId).execute();
+    await transaction
+      .insertInto('versions')
+      .values({
+        ...{ id, storyId, lang, level, title, wordCount },
+        publishDate: utcDay(releasedAt),
+        readingMinutes: Math.max(1, Math.round(wordCount / WORDS_A_MINUTE[level])),
+        paragraphs: JSON.stringify(paragraphs),
+        analysis: JSON.stringify(analysis),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+    if (!story.isSample) {
+      await transaction
+        .updateTable('contentState')
+        .set({ lastPublishedAt: toIsoTime(now) })
+        .execute();
+    }
+    return findVersion(transaction, id);
+  });
+}
