@@ -22,8 +22,9 @@ const BLOCK =
   /^(p|div|br|hr|h[1-6]|li|[uod]l|d[dt]|blockquote|pre|section|article|main|header|footer|table|t[rdh]|address|center)$/;
 
 const NOT_STORY = [
-  'script, style, noscript, template, iframe, object, svg, video, audio, button, select, textarea, nav, aside',
-  'figcaption, rt, rp, [hidden], .wp-caption, .wp-caption-text, .twitter-tweet, .instagram-media, .tiktok-embed',
+  'title, script, style, noscript, template, iframe, object, svg, video, audio, button, select, textarea, nav, aside',
+  'figure, figcaption, rt, rp, [hidden], .sr-only, .caption, .wp-caption, .wp-caption-text',
+  '.twitter-tweet, .instagram-media, .tiktok-embed',
 ].join(', ');
 
 function requireModestSize(root: HtmlNode): void {

@@ -118,7 +118,7 @@ function toCandidate(entry: Entry, feedName: string, feedUrl: string | null): Ca
     author: entry.authors.map(fieldText).filter(Boolean).join(', ') || null,
     licence: openLicence(entry.rights),
     publishedAt: parseDate(entry.date),
-    refusal: entry.link && !url ? 'the link is not an http or https address' : null,
+    refusal: !url && URL.canParse(entry.link ?? '') ? 'the link is not an http or https address' : null,
     isNamed: false,
   };
   try {

@@ -4,15 +4,12 @@ import { categoryOf } from './category';
 import { isGlobalVoices, takeAuthors, underGlobalVoicesTerms } from './globalVoices';
 import { fieldText, type HtmlNode, paragraphsOf, parseHtml, removeAll, textOf } from './htmlText';
 import { openLicence } from './licence';
-import { countWords } from './plainText';
+import { readableText } from './paywall';
+import { countWords, endsSentence } from './plainText';
 import { storyKey, textKey } from './storyKey';
 import { webUrl } from './webClient';
 
-const MARKED_AS_PAID = /isAccessibleForFree"?\s*:\s*"?false|(class|id)=["'][^"'<>]{0,200}paywall/i;
-const ASKS_TO_SUBSCRIBE =
-  /subscribe (now |today )?to (continue|read|keep|unlock)|(for|to) (paid |paying )?subscribers|already a subscriber|(sign|log) in to (continue|read)|suscríbete para|para suscriptores|réservée? aux abonnés|(für|nur) Abonnenten|para assinantes|для подписчиков|有料会員|有料記事|付费阅读|للمشتركين/i;
-/** Paid sites often send the whole story too. What is shorter than this is only its opening. */
-const PAID_OPENING_WORDS = 200;
+const MAX_LABEL_WORDS = 10;
 
 const metaOf = (page: HtmlNode, name: string): string =>
   fieldText(page.querySelector(`meta[property="${name}"], meta[name="${name}"]`)?.getAttribute('content'));
@@ -26,11 +23,18 @@ function headlineOf(title: string, siteName: string, headings: readonly string[]
   return printed.find(isStemOfTitle) ?? title;
 }
 
+/** Dates, reading times and buttons gather before and after the prose. */
+function withoutOuterLabels(paragraphs: string[]): string[] {
+  const isProse = (paragraph: string): boolean => endsSentence(paragraph) || countWords([paragraph]) > MAX_LABEL_WORDS;
+  return paragraphs.slice(paragraphs.findIndex(isProse), paragraphs.findLastIndex(isProse) + 1);
+}
+
 /** The article on a web page, without the site around it. */
 export function readPage(html: string, address: string | null): Candidate {
   const url = webUrl(address);
   const page = parseHtml(html);
   // Readability takes the page apart, so everything else is read first.
+  const titleTag = textOf(page.querySelector('title'));
   const headings = page.querySelectorAll('h1').map(textOf);
   const category = categoryOf([metaOf(page, 'article:section')], url);
   const licence = openLicence([page.querySelector('link[rel="license"]')?.getAttribute('href')]);
@@ -40,17 +44,15 @@ export function readPage(html: string, address: string | null): Candidate {
 
   const article = new Readability(page, { keepClasses: true, serializer: (node) => paragraphsOf(node) }).parse();
   const siteName = fieldText(article?.siteName);
-  const title = headlineOf(fieldText(article?.title), siteName, headings);
-  const paragraphs = (article?.content ?? []).filter((paragraph) => paragraph !== title);
-  const isPaywalled =
-    countWords(paragraphs) < PAID_OPENING_WORDS &&
-    (MARKED_AS_PAID.test(html) || ASKS_TO_SUBSCRIBE.test(paragraphs.join(' ')));
+  const title = headlineOf(fieldText(article?.title) || titleTag, siteName, headings);
+  const prose = [...new Set(article?.content)].filter((paragraph) => paragraph !== title);
+  const { paragraphs, isPaywalled } = readableText(html, prose);
   const byline = fieldText(article?.byline);
 
   const candidate: Candidate = {
     key: url ? storyKey(url.href) : textKey(title, paragraphs),
     title,
-    paragraphs,
+    paragraphs: withoutOuterLabels(paragraphs),
     extent: 'whole',
     category,
     sourceName: siteName || (url?.hostname.replace(/^www\./, '') ?? 'Editor'),
