@@ -28,7 +28,12 @@ export async function renderScreen(ui, { route = 'Tabs', params, settings, prepa
   const db = await openLocalDatabase(randomUUID());
   const profile = await changeProfile(db, { studyLang: 'es', nativeLang: 'en', ...settings });
   await prepare?.(db);
-  const services = { db, apiUrl: 'http://127.0.0.1', http: { get: unreachable, post: unreachable, ...http } };
+  const services = {
+    db,
+    syncNow: async () => false,
+    apiUrl: 'http://127.0.0.1',
+    http: { get: unreachable, post: unreachable, ...http },
+  };
   const store = createStore(services, profile);
   stores.push(store);
   const navigation = createNavigationContainerRef();

@@ -62,7 +62,7 @@ export const Navigation = memo(function Navigation({ session }: { session: Sessi
           {() => (
             <SettingsScreen
               email={session.user.email}
-              syncStatus={<SyncStatusRow onSyncNow={session.syncNow} />}
+              syncStatus={<SyncStatusRow />}
               signOut={session.signOut}
               deleteAccount={session.deleteAccount}
             />

@@ -3,7 +3,6 @@ import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 import { AppState } from 'react-native';
 import { changeProfile } from '../../features/account/app/profileStorage';
-import type { SyncEngine } from '../../features/sync/app/syncEngine';
 import { connectivitySlice } from '../../shared/app/http/connectivity';
 import { watchNetwork } from '../../shared/app/http/network';
 import { queries } from '../../shared/app/store/queries';
@@ -19,7 +18,7 @@ const PROBE_EVERY_MS = 30_000;
 const BETWEEN_REFRESHES_MS = 5000;
 
 /** Syncs and refreshes on reconnecting, on coming to the foreground and at midnight. Returns the way to stop. */
-export function keepFresh(store: AppStore, { db }: Services, sync: SyncEngine): () => void {
+export function keepFresh(store: AppStore, { db, syncNow }: Services): () => void {
   const isOnline = (): boolean => store.getState().connectivity.online;
   const refresh = (...tags: ('server' | 'day')[]): void => void store.dispatch(queries.util.invalidateTags(tags));
 
@@ -58,13 +57,13 @@ export function keepFresh(store: AppStore, { db }: Services, sync: SyncEngine): 
   }
 
   const stopWatchingNetwork = watchNetwork((connected) => {
-    if (connected) void sync.syncNow();
+    if (connected) void syncNow();
     else store.dispatch(connectivitySlice.actions.reachabilityChanged(false));
   });
-  const probe = setInterval(() => isOnline() || sync.syncNow(), PROBE_EVERY_MS);
+  const probe = setInterval(() => isOnline() || syncNow(), PROBE_EVERY_MS);
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
-    void sync.syncNow();
+    void syncNow();
     refresh('server', 'day');
     followLocalDay();
   });

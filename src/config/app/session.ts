@@ -26,7 +26,6 @@ export interface Session {
   user: User;
   services: Services;
   store: AppStore;
-  syncNow(): Promise<boolean>;
   /** Signs out unless changes would be lost, and gives how many those are. */
   signOut(options: { discardChanges: boolean }): Promise<{ waiting: number }>;
   deleteAccount(): Promise<void>;
@@ -66,14 +65,14 @@ export async function openSession(
     onReachable: (reachable) => store.dispatch(connectivitySlice.actions.reachabilityChanged(reachable)),
     onUnauthorised: ({ code }) => end({ erase: code === 'account_deleted' }),
   });
-  const services = { db, http, apiUrl: API_URL };
+  const services: Services = { db, http, apiUrl: API_URL, syncNow: () => sync.syncNow() };
   const store = createStore(services, await loadProfile(db));
   const sync = startSync({
     db,
     send: async (request) => (await http.post<SyncReply>('/sync', request)).data,
     onStatus: (change) => store.dispatch(syncStatusChanged(change)),
   });
-  const stopRefreshing = keepFresh(store, services, sync);
+  const stopRefreshing = keepFresh(store, services);
 
   async function close(erase: boolean): Promise<void> {
     stopRefreshing();
@@ -92,7 +91,6 @@ export async function openSession(
     user,
     services,
     store,
-    syncNow: sync.syncNow,
     async signOut({ discardChanges }) {
       if (!discardChanges) {
         await sync.syncNow();

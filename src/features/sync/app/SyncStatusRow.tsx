@@ -7,13 +7,15 @@ import { useOnline } from '../../../shared/app/http/connectivity';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { commonMessages } from '../../../shared/app/i18n/messages/common';
 import { syncMessages } from '../../../shared/app/i18n/messages/sync';
+import { useServices } from '../../../shared/app/store/services';
 import { selectSyncStatus } from '../../../shared/app/syncStatusSlice';
 import { SPACE } from '../../../shared/app/theme/tokens';
 
 /** When sync last ran and what still waits, for Settings. */
-export function SyncStatusRow({ onSyncNow }: { onSyncNow: () => unknown }): ReactElement {
+export function SyncStatusRow(): ReactElement {
   const { t, formatDate } = useI18n();
   const { running, lastSyncedAt, waitingCount, refused } = useSelector(selectSyncStatus);
+  const { syncNow } = useServices();
   const online = useOnline();
   const lastRun = lastSyncedAt
     ? t(syncMessages.lastSynced, { time: formatDate(lastSyncedAt, 'dateTime') })
@@ -32,7 +34,7 @@ export function SyncStatusRow({ onSyncNow }: { onSyncNow: () => unknown }): Reac
           </AppText>
         )}
       </View>
-      <IconButton icon="sync-outline" tone="accent" label={t(syncMessages.syncNow)} onPress={() => onSyncNow()} />
+      <IconButton icon="sync-outline" tone="accent" label={t(syncMessages.syncNow)} onPress={syncNow} />
     </View>
   );
 }

@@ -28,6 +28,8 @@ const runWithServices: BaseQueryFn<(services: Services) => Promise<unknown>, unk
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: runWithServices,
+  // By default one slow request would hold back every other screen's refresh.
+  invalidationBehavior: 'immediately',
   tagTypes: ['cards', 'reviews', 'reads', 'profile', 'outbox', 'stories', 'server', 'day'],
   endpoints: () => ({}),
 });

@@ -8,6 +8,8 @@ export interface Services {
   http: AxiosInstance;
   /** For addresses that are not fetched through `http`, such as audio files. */
   apiUrl: string;
+  /** Never rejects; true means that the server has every change. */
+  syncNow(): Promise<boolean>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
