@@ -15,7 +15,12 @@ export function openTestDatabase({ userId = randomUUID(), file = ':memory:', clo
     getFirstAsync: async (sql, params) => prepare(sql).get(...bind(sql, params)) ?? null,
     closeAsync: async () => void sqlite.close(),
   };
-  return createLocalDatabase(userId, { connection, clockMs, removeFile: async () => rmSync(file, { force: true }) });
+  return createLocalDatabase(userId, {
+    connection,
+    pageBytes: 4096,
+    clockMs,
+    removeFile: async () => rmSync(file, { force: true }),
+  });
 }
 
 /** better-sqlite3 takes `?1` for a name, and binds every number as a real; expo-sqlite does neither. */

@@ -32,11 +32,11 @@ export async function createDevice(api, firstSession, { clockErrorMs = 0 } = {})
     const { token } = device.session;
     network = offline;
     device.db = await open(device.session);
-    device.status = NO_SYNC_YET;
+    device.reports = [];
     engine = startSync({
       db: device.db,
       send: (request) => network(request, (body = request) => postSync(api, token, body)),
-      onStatus: (change) => (device.status = { ...device.status, ...change }),
+      onStatus: (change) => device.reports.push(change),
     });
     await engine.syncNow();
   }
@@ -44,6 +44,9 @@ export async function createDevice(api, firstSession, { clockErrorMs = 0 } = {})
   const device = {
     clockErrorMs,
     session: firstSession,
+    get status() {
+      return Object.assign({}, NO_SYNC_YET, ...device.reports);
+    },
 
     /** `link(request, deliver)` stands for the network, and may lose, repeat or delay things. */
     async sync(link = (_request, deliver) => deliver()) {

@@ -3,7 +3,7 @@ import type { SyncStatus } from '../../../shared/app/syncStatusSlice';
 import { toIsoTime } from '../../../shared/model/time';
 import { MAX_PAGE_ROWS, replyEnvelopeSchema, type SyncReply, type SyncRequest } from '../model/protocol';
 import { applyReply, loadBookmark } from './applyReply';
-import { loadBatch, loadWaiting } from './waitingChanges';
+import { EMPTY_BATCH, loadBatch, loadWaiting, type Batch } from './waitingChanges';
 
 export interface SyncNeeds {
   db: LocalDatabase;
@@ -46,25 +46,39 @@ export function createSyncClient({ db, send, onStatus }: SyncNeeds): () => Promi
   // Kept over a failure, so that the progress goes on from where it stood.
   let receivedRows = 0;
 
+  async function exchange(batch: Batch, since: string | null): Promise<{ batch: Batch; reply: SyncReply }> {
+    const reply = await link.send({ ...batch.changes, since, limit: link.rows() });
+    // A captive portal's page, or another learner's reply, must not pass for an acknowledgement.
+    if (replyEnvelopeSchema.parse(reply).profile.userId !== db.userId)
+      throw new Error('The reply is for another learner.');
+    await db.correctClock(Date.parse(reply.serverTime));
+    return { batch, reply };
+  }
+
+  function progressAfter({ cards, reviewLogs, readEvents, hasMore, remaining }: SyncReply): number | null {
+    receivedRows = hasMore ? receivedRows + cards.length + reviewLogs.length + readEvents.length : 0;
+    return hasMore ? receivedRows / (receivedRows + remaining) : null;
+  }
+
   return async () => {
     let bookmark = await loadBookmark(db);
+    let mayHaveMoreToSend = true;
+    let nextPage: ReturnType<typeof exchange> | undefined;
     for (;;) {
-      const batch = await loadBatch(db, link.rows());
-      const reply = await link.send({ ...batch.changes, since: bookmark.since, limit: link.rows() });
-      // A captive portal's page, or another learner's reply, must not pass for an acknowledgement.
-      const { profile, serverTime, since, hasMore, remaining } = replyEnvelopeSchema.parse(reply);
-      if (profile.userId !== db.userId) throw new Error('The reply is meant for another learner.');
-      await db.correctClock(Date.parse(serverTime));
+      const { batch, reply } = await (nextPage ?? exchange(await loadBatch(db, link.rows()), bookmark.since));
+      const { since, hasMore } = reply;
+      // With nothing to send, the next page travels while this one is stored. Its failure is met above.
+      nextPage = hasMore && !mayHaveMoreToSend ? exchange(EMPTY_BATCH, since) : undefined;
+      nextPage?.catch(() => undefined);
+
+      if (hasMore || receivedRows > 0) await db.loadInBulk(hasMore);
       bookmark = { since, lastSyncedAt: hasMore ? bookmark.lastSyncedAt : toIsoTime(db.nowMs()) };
       await db.write((transaction) => applyReply(transaction, batch, reply, bookmark), 'sync');
 
-      receivedRows = hasMore
-        ? receivedRows + reply.cards.length + reply.reviewLogs.length + reply.readEvents.length
-        : 0;
-      const downloadProgress = hasMore ? receivedRows / (receivedRows + remaining) : null;
       const { sendable, ...waiting } = await loadWaiting(db);
-      onStatus({ ...waiting, downloadProgress, lastSyncedAt: bookmark.lastSyncedAt });
+      onStatus({ ...waiting, downloadProgress: progressAfter(reply), lastSyncedAt: bookmark.lastSyncedAt });
       if (!hasMore && !sendable) return waiting.waitingCount;
+      mayHaveMoreToSend = sendable;
     }
   };
 }

@@ -18,6 +18,8 @@ export interface Batch {
   changes: Pick<SyncRequest, 'cards' | 'reviewLogs' | 'readEvents' | 'profile'>;
 }
 
+export const EMPTY_BATCH: Batch = { entries: [], changes: { cards: [], reviewLogs: [], readEvents: [] } };
+
 const MAX_BATCH_ROWS = 2000;
 /** About two review logs, or half a card. At 2,000 rows that keeps a request well under the server's limit. */
 const CHARACTERS_PER_ROW = 400;

@@ -5,18 +5,28 @@ import type { ChangeListener, LocalDatabase, Reader, Topic, Transaction } from '
 
 export interface Device {
   connection: Connection;
+  pageBytes: number;
   removeFile(): Promise<void>;
   clockMs(): number;
 }
 
+/** The write-ahead log is read whole at each start, so it is kept short except while loading in bulk. */
+const LOG_BYTES = 16 * 2 ** 20;
+const BULK_LOG_BYTES = 64 * 2 ** 20;
+
+const limitLog = (logBytes: number, { pageBytes }: Device): string =>
+  `PRAGMA wal_autocheckpoint = ${logBytes / pageBytes}`;
+
 // Without an exclusive lock a write-ahead log needs shared memory, which the browser's SQLite lacks.
-const SETTINGS = `
+const settingsFor = (device: Device): string => `
   PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA page_size = 8192;
+  PRAGMA page_size = ${device.pageBytes};
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = ${LOG_BYTES};
   PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -32000;
+  PRAGMA cache_size = -64000;
   PRAGMA temp_store = MEMORY;
+  ${limitLog(LOG_BYTES, device)};
 `;
 
 /** Smaller differences are the network's delay. */
@@ -31,7 +41,7 @@ export async function createLocalDatabase(userId: string, device: Device): Promi
   };
   let clockOffsetMs: number;
   try {
-    await connection.execAsync(SETTINGS);
+    await connection.execAsync(settingsFor(device));
     await migrate(connection);
     clockOffsetMs = (await readValue<number>(reader, 'clockOffsetMs')) ?? 0;
   } catch (error) {
@@ -72,6 +82,7 @@ export async function createLocalDatabase(userId: string, device: Device): Promi
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    loadInBulk: (on) => inTurn(() => connection.execAsync(limitLog(on ? BULK_LOG_BYTES : LOG_BYTES, device))),
     nowMs: () => device.clockMs() + clockOffsetMs,
     async correctClock(serverTimeMs) {
       const offsetMs = serverTimeMs - device.clockMs();

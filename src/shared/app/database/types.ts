@@ -22,6 +22,8 @@ export interface LocalDatabase extends Reader {
   write<Result>(work: (transaction: Transaction) => Promise<Result>, origin?: Origin): Promise<Result>;
   /** Hears of each committed write that touched a topic. */
   onChange(listener: ChangeListener): () => void;
+  /** While on, many large writes in a row take less time, and more space. */
+  loadInBulk(on: boolean): Promise<void>;
   /** The device's time, corrected by the server's. */
   nowMs(): number;
   correctClock(serverTimeMs: number): Promise<void>;
