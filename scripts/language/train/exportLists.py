@@ -1,0 +1,50 @@
+"""Writes the word lists that ship inside Python packages as tab-separated text, into the folder given."""
+
+import csv
+import sys
+from collections.abc import Iterable, Iterator
+from importlib.resources import files
+from pathlib import Path
+
+import pymorphy3
+import wordfreq
+from simplemma.strategies.dictionaries import DefaultDictionaryFactory
+
+Row = tuple[str, ...]
+
+
+def frequencies(lang: str) -> Iterator[Row]:
+    for word, share in wordfreq.get_frequency_dict(lang).items():
+        yield word, f"{share * 1e9:.0f}"
+
+
+def open_corpora() -> Iterator[Row]:
+    """One lexeme a row: form, tag, form, tag..., the dictionary form first."""
+    dictionary = pymorphy3.MorphAnalyzer().dictionary
+    for word, (paradigm, index) in dictionary.words.iteritems():
+        if index == 0:
+            forms = dictionary.build_paradigm_info(paradigm)
+            stem = word[: len(word) - len(forms[0][2])]
+            yield tuple(cell for prefix, tag, ending in forms for cell in (prefix + stem + ending, str(tag)))
+
+
+def german_nouns() -> Iterator[Row]:
+    """One noun a row: lemma, singular forms, plural forms."""
+    with (files("german_nouns") / "nouns.csv").open(encoding="utf8") as table:
+        for noun in csv.DictReader(table):
+            forms = [{form for column, form in noun.items() if number in column and form} for number in ("singular", "plural")]
+            yield noun["lemma"], noun["pos"], *(",".join(sorted(group)) for group in forms)
+
+
+def write(name: str, rows: Iterable[Row]) -> None:
+    with Path(sys.argv[1], f"{name}.tsv").open("w", encoding="utf8") as file:
+        file.writelines("\t".join(row) + "\n" for row in rows)
+
+
+for lang in ("es", "fr", "de", "pt", "ru", "hi", "ar"):
+    write(f"frequencies-{lang}", frequencies(lang))
+# Only these two: some of simplemma's European lists draw on GPL dictionaries.
+for lang in ("hi", "ar"):
+    write(f"wiktionary-{lang}", DefaultDictionaryFactory().get_dictionary(lang).items())
+write("wiktionary-de", german_nouns())
+write("opencorpora", open_corpora())

@@ -1,0 +1,64 @@
+import path from 'node:path';
+import type { Pos } from '../../../../src/shared/model/tokens';
+import { readHunspell } from '../hunspell';
+import { invariable, type Form, type Lexeme, type Lists } from '../lexeme';
+
+const PARTS: [RegExp, Pos][] = [
+  [/po:(adv|loc\.adv)\b/, 'ADV'],
+  [/po:interj/, 'INTJ'],
+  [/po:nb\b/, 'NUM'],
+];
+
+const agreement = (fields: string) =>
+  (fields.includes('is:fem') ? '-fem' : '') + (fields.includes('is:pl') ? '-pl' : '');
+
+function verbInflection(fields: string): string {
+  if (fields.includes('po:infi')) return 'inf';
+  if (fields.includes('po:ppre')) return 'ger';
+  if (fields.includes('po:ppas')) return `part${agreement(fields)}`;
+  return `fin-${/po:3(sg|pl)/.exec(fields)?.[1] ?? /po:([12])/.exec(fields)?.[1] ?? ''}`;
+}
+
+/** A noun for a woman is a word of its own, as in a learner's dictionary: "actrice", "présidente". */
+function nouns(lemma: string, forms: Form[]): Lexeme[] {
+  const feminine = forms.filter(([, inflection]) => inflection.includes('fem'));
+  const masculine = forms.filter(([, inflection]) => !inflection.includes('fem'));
+  if (masculine.length === 0 || feminine.length === 0) return [{ lemma, pos: 'NOUN', forms }];
+  const singular = feminine.find(([, inflection]) => !inflection.includes('pl'))?.[0] ?? lemma;
+  return [
+    { lemma, pos: 'NOUN', forms: masculine },
+    { lemma: singular, pos: 'NOUN', forms: feminine.map(([text, inflection]) => [text, `${inflection}-paired`]) },
+  ];
+}
+
+export function* frenchLexemes(lists: Lists): Generator<Lexeme> {
+  const dictionary = readHunspell(path.join(lists.folder, 'debian/usr/share/hunspell/fr'));
+  for (const stem of dictionary.stems) {
+    const { fields } = stem;
+    const text = stem.text.replaceAll('’', "'");
+    const lemma = /st:(\S+)/.exec(fields)?.[1] ?? text;
+    if (/po:(mg|err|pfx|sfx)/.test(fields) || /\d/.test(text) || text.length < 2) continue;
+    if (/^\p{Lu}/u.test(text) && !stem.flags.includes('()')) {
+      yield invariable(text, 'PROPN');
+      continue;
+    }
+
+    const affixed = dictionary
+      .suffixed(text, stem.flags)
+      .filter((form) => !form.text.endsWith('è') && !form.text.includes('·'));
+    const all = stem.flags.includes('()') ? affixed : [{ text, fields: '' }, ...affixed];
+    if (/po:v\d/.test(fields)) {
+      // "Mangé-je" is the only use of the first person in -é.
+      const forms = all.filter((form) => form.fields.includes('po:ppas') || !form.fields.includes('1isg'));
+      yield { lemma, pos: 'VERB', forms: forms.map((form) => [form.text, verbInflection(fields + form.fields)]) };
+      continue;
+    }
+    const forms = all.map((form): Form => [form.text, agreement(`${fields} ${form.fields}`)]);
+    const isBoth = fields.includes('po:nom') && fields.includes('po:adj');
+    // The tagger turns an adjective into a noun where it must; the label says that the dictionary allows it.
+    if (/po:(loc\.)?adj/.test(fields))
+      yield { lemma, pos: 'ADJ', forms: forms.map(([form, label]) => [form, isBoth ? `${label}-noun` : label]) };
+    else if (/po:(loc\.)?nom|po:titr/.test(fields)) yield* nouns(lemma, forms);
+    for (const [pattern, pos] of PARTS) if (pattern.test(fields)) yield invariable(text, pos);
+  }
+}

@@ -1,0 +1,105 @@
+import { hindi } from '../../../../src/features/language/server/hi';
+import { keyOf } from '../../../../src/features/language/server/tagger/grammar';
+import { invariable, type Form, type Lexeme, type Lists } from '../lexeme';
+import { readWiktionary } from './wiktionary';
+
+const WORD = /^[\u0900-\u0963]+$/;
+const COMMON_COUNT = 1500;
+
+// Each ending after a consonant, then its spellings after a vowel.
+const VERB_ENDINGS: Record<string, string> = {
+  inf: 'ना नी ने',
+  habitual: 'ता ती ते तीं',
+  past: 'ा/या ी/ई/यी े/ए/ये ीं/ईं/यीं',
+  linking: 'कर',
+  mood: 'ें/एं/यें ो/ओ ूं/ऊं िए/इए िये/इये',
+  future: 'ेगा/एगा/येगा ेगी/एगी/येगी ेंगे/एंगे/येंगे ेंगी/एंगी/येंगी ूंगा/ऊंगा ूंगी/ऊंगी ोगे/ओगे ोगी/ओगी',
+};
+
+function verb(lemma: string, listed: readonly string[]): Lexeme {
+  const stem = lemma.slice(0, -2);
+  const endsInVowel = /[\u0904-\u0914\u093E-\u094C]$/.test(stem);
+  const forms: Form[] = [[stem, 'stem']];
+  for (const [inflection, endings] of Object.entries(VERB_ENDINGS)) {
+    for (const [plain = '', ...afterVowel] of endings.split(' ').map((ending) => ending.split('/'))) {
+      for (const ending of endsInVowel && afterVowel.length > 0 ? afterVowel : [plain])
+        forms.push([stem + ending, inflection]);
+    }
+  }
+  const regular = new Set(forms.map(([text]) => keyOf(hindi, text)));
+  const irregular = listed.filter((text) => !regular.has(keyOf(hindi, text)));
+  return {
+    lemma,
+    pos: 'VERB',
+    forms: [...forms, ...irregular.map((text): Form => [text, /ग[ाीे]$/.test(text) ? 'future' : 'past'])],
+  };
+}
+
+function plurals(noun: string): string[] {
+  const stem = noun.slice(0, -1);
+  if (noun.endsWith('ा')) return [`${stem}े`, `${stem}ों`, `${noun}एं`, `${noun}ओं`, `${noun}यें`];
+  if (/[िी]$/.test(noun)) return [`${stem}ियां`, `${stem}ियों`];
+  if (noun.endsWith('ई')) return [`${stem}इयां`, `${stem}इयों`];
+  return /[ुू]$/.test(noun) ? [`${stem}ुएं`, `${stem}ुओं`] : [`${noun}ें`, `${noun}ों`];
+}
+
+const nounOf = (lemma: string, inflected: readonly string[], label: string): Lexeme => ({
+  lemma,
+  pos: 'NOUN',
+  forms: [
+    [lemma, label],
+    ...inflected
+      .filter((text) => text !== lemma)
+      .map((text): Form => [text, `pl${text.slice(-2).replace(/^[^ेोा]/, '')}`]),
+  ],
+});
+
+export function* hindiLexemes(lists: Lists, written: readonly Lexeme[]): Generator<Lexeme> {
+  const lexemes: Lexeme[] = [];
+  const writtenLemmas = new Set(written.filter(({ pos }) => pos !== 'VERB').map(({ lemma }) => lemma));
+  for (const [lemma, forms] of readWiktionary(lists, 'hi', WORD)) {
+    const isVerb = lemma.endsWith('ना') && forms.some((form) => /(ता|ती|ते|ेगा|एगा)$/.test(form));
+    if (isVerb)
+      lexemes.push(
+        verb(
+          lemma,
+          forms.filter((form) => !/(ओं|नों|वाल.ं?)$/.test(form)),
+        ),
+      );
+    if (writtenLemmas.has(lemma)) continue;
+    const stem = lemma.slice(0, -1);
+    const agrees = !isVerb && lemma.endsWith('ा') && forms.includes(`${stem}ी`);
+    if (agrees)
+      lexemes.push({
+        lemma,
+        pos: 'ADJ',
+        forms: [
+          [lemma, 'ा'],
+          [`${stem}ी`, 'ी'],
+          [`${stem}े`, 'े'],
+        ],
+      });
+
+    const used = plurals(lemma).filter(
+      (form) => lists.frequency(form) > 0 && (forms.includes(form) || !form.endsWith('े')),
+    );
+    if (forms.some((form) => /(ों|ओं)$/.test(form))) {
+      const listed = isVerb ? [] : forms.filter((form) => !/[ोओ]$/.test(form) && form !== `${stem}ी`);
+      lexemes.push(nounOf(lemma, [...listed, ...used], used.length > 0 ? 'counted' : 'mass'));
+    } else if (!isVerb && !agrees) {
+      // The list declines nouns, so a word with no other form is mostly an adjective, an adverb or a name.
+      lexemes.push(used.length > 0 ? nounOf(lemma, used, 'bare') : invariable(lemma, 'ADJ', 'bare'));
+    }
+  }
+  yield* lexemes;
+
+  // Newspapers are full of loans and names that the dictionary lacks.
+  const listed = new Set([...written, ...lexemes].flatMap(({ forms }) => forms.map(([text]) => keyOf(hindi, text))));
+  const unlisted = [...lists.frequencies].filter(([word, count]) => count >= COMMON_COUNT && WORD.test(word));
+  for (const [word] of unlisted.sort((a, b) => a[0].length - b[0].length)) {
+    if (listed.has(word)) continue;
+    const used = plurals(word).filter((form) => lists.frequency(form) > 0 && !listed.has(form));
+    for (const form of used) listed.add(form);
+    yield nounOf(word, used, used.length > 0 ? 'counted' : 'unlisted');
+  }
+}

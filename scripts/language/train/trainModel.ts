@@ -1,0 +1,109 @@
+import type { Word } from '../../../src/features/language/server/language';
+import { scanWords } from '../../../src/features/language/server/scanWords';
+import type { Spelling } from '../../../src/features/language/server/tagger/features';
+import { keyOf, type Grammar, type Lexicon, type Parse } from '../../../src/features/language/server/tagger/grammar';
+import { readSentence } from '../../../src/features/language/server/tagger/readSentence';
+import { wordDescriber, type Model } from '../../../src/features/language/server/tagger/taggedLanguage';
+import { posSchema } from '../../../src/shared/model/tokens';
+import { fitWeights, type Example } from './fitWeights';
+import { addTo } from './lexeme';
+import type { GoldSentence, GoldWord } from './treebank';
+
+const CONTENT = /^(NOUN|VERB|ADJ|ADV|PROPN|AUX)$/;
+const SEEN_ENOUGH = 2;
+
+interface Aligned {
+  spelling: Spelling;
+  gold: GoldWord | undefined;
+}
+
+/** The treebank's word for a tappable one. Where it sees several, the content word among them stands for all. */
+function goldFor({ start, end }: Word, words: readonly GoldWord[]): GoldWord | undefined {
+  const inside = words.filter((word) => word.start < end && word.end > start && word.pos !== 'PUNCT');
+  const own = inside.length > 1 && inside.every((word) => word.start < start) ? inside.slice(1) : inside;
+  const content = own.filter(({ pos }) => CONTENT.test(pos));
+  if (content.length > 1) return undefined;
+  return content[0] ?? own.find(({ pos }) => pos !== 'CCONJ') ?? own[0];
+}
+
+function align(
+  sentences: readonly GoldSentence[],
+  grammar: Grammar,
+  lexicon: Lexicon,
+  additions: Model['additions'],
+): Aligned[][] {
+  const describeAnew = wordDescriber(grammar, lexicon, additions);
+  const spellings = new Map<string, Spelling>();
+  const describe = (text: string) => {
+    const spelling = spellings.get(text) ?? describeAnew(text);
+    spellings.set(text, spelling);
+    return spelling;
+  };
+  return sentences.map(({ text, words }) =>
+    readSentence(text, scanWords(text), { grammar, lexicon, describe }).map(({ spelling, word }) => ({
+      spelling,
+      gold: word && goldFor(word, words),
+    })),
+  );
+}
+
+/** Treebanks disagree on the lemmas of function words and names, so only their tags are learnt. */
+function agreement(parse: Parse, gold: GoldWord, grammar: Grammar): number {
+  if (gold.isVerbParticle || parse.inflection === 'particle')
+    return gold.isVerbParticle && parse.inflection === 'particle' ? 3 : 0;
+  const sameLemma = gold.pos !== 'PROPN' && keyOf(grammar, parse.lemma) === keyOf(grammar, gold.lemma);
+  return (parse.pos === gold.pos ? 2 : 0) + Number(sameLemma);
+}
+
+/** Parts of speech that a spelling repeatedly has in the treebank and never in the lexicon. */
+function findAdditions(aligned: readonly Aligned[][], grammar: Grammar, lexicon: Lexicon): Model['additions'] {
+  const missing = new Map<string, Parse[]>();
+  for (const { spelling, gold } of aligned.flat()) {
+    const pos = posSchema.safeParse(gold?.pos).data;
+    const parses = spelling.choices.map(({ parse }) => parse);
+    if (
+      !gold ||
+      !pos ||
+      gold.isVerbParticle ||
+      pos === 'X' ||
+      /\d/.test(spelling.key) ||
+      parses.some((parse) => parse.pos === pos)
+    )
+      continue;
+    const goldKey = keyOf(grammar, gold.lemma);
+    const isLemma = ({ lemma }: Parse) => keyOf(grammar, lemma) === goldKey;
+    const sound = CONTENT.test(pos) ? (parses.find(isLemma) ?? lexicon(goldKey).find(isLemma)) : undefined;
+    const closed = parses.filter((parse) => !CONTENT.test(parse.pos)).sort((a, b) => a.rarity - b.rarity)[0];
+    const lemma =
+      sound?.lemma ?? (CONTENT.test(pos) && goldKey === spelling.key ? undefined : closed?.lemma) ?? spelling.key;
+    if (!sound && /VERB|AUX/.test(pos)) continue;
+    addTo(missing, `${spelling.key}\t${pos}`, { lemma, pos, inflection: '', rarity: 0, derivation: 'Treebank' });
+  }
+  const additions = new Map<string, Parse[]>();
+  for (const [name, seen] of missing) {
+    if (seen[0] && seen.length >= SEEN_ENOUGH) addTo(additions, name.slice(0, name.indexOf('\t')), seen[0]);
+  }
+  return [...additions];
+}
+
+function exampleOf(places: readonly Aligned[], grammar: Grammar): Example {
+  const right = places.map(({ spelling, gold }) => {
+    const scores = spelling.choices.map(({ parse }) => (gold ? agreement(parse, gold, grammar) : 0));
+    return scores.map((score) => score === Math.max(...scores));
+  });
+  return { sentence: places.map(({ spelling }) => spelling), right };
+}
+
+/** Headlines have no full stop, and some are in capitals. */
+function asHeadline(sentence: GoldSentence, index: number): GoldSentence {
+  const capitals = sentence.text.toUpperCase();
+  if (index % 40 === 0 && capitals.length === sentence.text.length) return { ...sentence, text: capitals };
+  return index % 5 === 0 ? { ...sentence, text: sentence.text.replace(/[.।]$/, '') } : sentence;
+}
+
+export function trainModel(treebank: readonly GoldSentence[], grammar: Grammar, lexicon: Lexicon): Model {
+  const sentences = treebank.map(asHeadline);
+  const additions = findAdditions(align(sentences, grammar, lexicon, []), grammar, lexicon);
+  const examples = align(sentences, grammar, lexicon, additions).map((places) => exampleOf(places, grammar));
+  return { weights: fitWeights(examples), additions };
+}

@@ -1,0 +1,69 @@
+import type { Language, Word } from './language';
+import { derive, partOf, wordSet, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
+import { compoundPlurals, convertRomance, markReflexives } from './tagger/romance';
+import { taggedLanguage } from './tagger/taggedLanguage';
+
+const ALWAYS_REFLEXIVE = wordSet('abster apaixonar apoderar arrepender atrever ausentar condoer queixar suicidar');
+
+const CLITIC = '(?:me|te|se|nos|vos|lhes?|(?:lh|[lnmt])?[oa]s?)';
+const ENDS_IN_CLITICS = new RegExp(`^([^-]+)((?:-${CLITIC}){1,2})(-(?:ei|ás?|emos|eis|ão|ia[sm]?|íamos|íeis))?$`, 'i');
+const PLAIN_VOWELS: Record<string, string> = { á: 'a', ê: 'e', í: 'i', ô: 'o' };
+const SHORTENED: Record<string, string> = {
+  fá: 'faz',
+  fê: 'fez',
+  fi: 'fiz',
+  di: 'diz',
+  trá: 'traz',
+  pô: 'pôr',
+  qui: 'quis',
+};
+
+/** The verbs behind a form that a pronoun follows, which may have cost it a consonant: "vendê-", "fi-", "vamo-". */
+function hostVerbs(host: string, lexicon: Lexicon): Parse[] {
+  const stressed = PLAIN_VOWELS[host.slice(-1)];
+  const infinitive = `${stressed ? host.slice(0, -1) + stressed : host}r`;
+  const future = /^(fa|di|tra)r$/.test(host) ? `${host.slice(0, -1)}zer` : '';
+  const guesses = [
+    SHORTENED[host] ?? '',
+    future,
+    ...(stressed ? [infinitive, host] : [host, infinitive]),
+    `${host}s`,
+    `${host}z`,
+  ];
+  const verbs = guesses
+    .map((guess) => lexicon(guess).filter(({ pos }) => pos === 'VERB'))
+    .find((found) => found.length > 0);
+  return (verbs ?? []).map((parse) => derive(parse, 'clitic'));
+}
+
+// The hyphen stays in each part's text, to tell the verb and the pronoun from words spelt alike.
+function splitClitics(word: Word, lexicon: Lexicon): Word[] {
+  const [, host, clitics, tenseEnding] = ENDS_IN_CLITICS.exec(word.text) ?? [];
+  if (!host || !clitics || lexicon(word.text.toLowerCase()).length > 0) return [word];
+  if (tenseEnding) return [{ ...word, text: `${host}-` }];
+  const pronouns = [...clitics.matchAll(/-[^-]+/g)].map(({ 0: text, index }) => ({
+    ...partOf(word, host.length + index + 1, host.length + index + text.length),
+    text,
+  }));
+  return [{ ...partOf(word, 0, host.length), text: `${host}-` }, ...pronouns];
+}
+
+export const portuguese: Grammar = {
+  lang: 'pt',
+  script: /\p{sc=Latin}/u,
+  auxiliaries: ['ser', 'estar', 'ter', 'ir', 'haver', 'vir'],
+  split: (word, _sentence, lexicon) => (word.text.includes('-') ? splitClitics(word, lexicon) : [word]),
+  parse(key, lexicon) {
+    if (key.endsWith('-')) return hostVerbs(key.slice(0, -1), lexicon);
+    const listed = lexicon(key);
+    return listed.length > 0 ? listed : compoundPlurals(key, lexicon);
+  },
+  convert: (parse, key) =>
+    convertRomance(parse, key, (participle) => participle.replace(/[ao]s?$/, 'o').replace(/es$/, 'e')),
+  finish(words) {
+    for (const word of words) word.lemma = word.lemma.replace(/^-|-$/g, '');
+    markReflexives(words, ALWAYS_REFLEXIVE, (verb) => `${verb}-se`);
+  },
+};
+
+export const loadLanguage = (): Language => taggedLanguage(portuguese);

@@ -1,0 +1,33 @@
+import { wordKey } from '../../../shared/model/wordKey';
+import type { Language } from './language';
+import { converted, derive, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
+import { taggedLanguage } from './tagger/taggedLanguage';
+
+const JOINED_PREFIX =
+  /^(не|анти|супер|сверх|ультра|псевдо|полу|микро|макро|мега|кибер|видео|аудио|фото|авто|эко|био|гос|евро|нео|пост|контр|меж|много|высоко|мало)(.{4,})$/;
+
+function parse(key: string, lexicon: Lexicon): Parse[] {
+  const listed = lexicon(key);
+  if (listed.length > 0) return listed;
+  // An ordinal in figures: "1970-х", "5-го".
+  const number = /^(\d+)-?[а-я]{1,3}$/.exec(key)?.[1];
+  if (number) return [{ lemma: `${number}-й`, pos: 'ADJ', inflection: '', rarity: 0, derivation: 'ordinal' }];
+  const [, prefix = '', rest = ''] = JOINED_PREFIX.exec(key) ?? [];
+  return lexicon(rest).map((found) => derive(found, 'prefix', { lemma: prefix + found.lemma }));
+}
+
+export const russian: Grammar = {
+  lang: 'ru',
+  script: /\p{sc=Cyrillic}/u,
+  auxiliaries: ['быть'],
+  fold: (text) => (/[\u0300\u0301ёЁѐѝ]/.test(text) ? wordKey('ru', text) : text.toLowerCase()),
+  parse,
+  convert: (found) =>
+    found.pos === 'ADJ' && found.inflection.startsWith('short')
+      ? []
+      : found.pos === 'ADJ' && found.derivation
+        ? [converted(found, 'NOUN')]
+        : [],
+};
+
+export const loadLanguage = (): Language => taggedLanguage(russian);

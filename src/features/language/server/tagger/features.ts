@@ -1,0 +1,154 @@
+import { PARTS_OF_SPEECH } from '../../../../shared/model/tokens';
+import type { Parse } from './grammar';
+import { isCapitalised } from './parseWord';
+
+// A feature is the hash of a few facts, and the hash is the place of its weight. Any change here needs new weights.
+export const WEIGHT_COUNT = 1 << 21;
+export const WEIGHT_MASK = WEIGHT_COUNT - 1;
+
+function mix(a: number, b: number): number {
+  const mixed = Math.imul(Math.imul(a, 0x2c1b3c6d) ^ b, 0x9e3779b1);
+  return mixed ^ (mixed >>> 15);
+}
+
+const mix3 = (a: number, b: number, c: number) => mix(mix(a, b), c);
+
+function hash(text: string): number {
+  let value = 0x1234567;
+  for (let at = 0; at < text.length; at++) value = mix(value, text.charCodeAt(at));
+  return value;
+}
+
+/** A parse with the hashes that its features are made of. */
+export interface Choice {
+  parse: Parse;
+  /** Added to a context feature, so that each has a weight for each part of speech. */
+  posIndex: number;
+  tag: number;
+  origin: number;
+  lemma: number;
+  /** The weight of its `ownFeatures`, once a tagger has added them up. */
+  ownScore: number;
+}
+
+/** A word or punctuation mark, with all that the tagger knows of it out of context. */
+export interface Spelling {
+  key: string;
+  word: number;
+  shape: number;
+  ending: number;
+  /** The parts of speech that it can well be. */
+  kinds: number;
+  /** Its most frequent tag. */
+  usualTag: number;
+  isPause: boolean;
+  isVerb: boolean;
+  choices: Choice[];
+}
+
+function shapeOf(text: string): string {
+  if (/\d/.test(text)) return /^\d{4}$/.test(text) ? 'year' : 'digits';
+  if (!isCapitalised(text)) return 'lower';
+  return text.length > 1 && text === text.toUpperCase() ? 'upper' : 'title';
+}
+
+export function describeWord(text: string, key: string, parses: readonly Parse[]): Spelling {
+  const likely = parses.filter(({ rarity, derivation }) => rarity <= 2 && !/[A-Z]|capital/.test(derivation));
+  const usual = likely.filter(({ rarity }) => rarity === 0);
+  const tags = new Set(usual.map(({ pos, inflection }) => pos + inflection));
+  return {
+    key,
+    word: hash(key),
+    shape: hash(shapeOf(text)),
+    ending: hash(key.slice(-2)),
+    kinds: hash([...new Set(likely.map(({ pos }) => pos))].sort().join()),
+    usualTag: hash([...tags].sort().slice(0, 2).join() + (usual[0]?.derivation ?? '')),
+    isPause: false,
+    isVerb: usual.length > 0 && usual.every(({ pos }) => pos === 'VERB'),
+    choices: parses.map((parse) => ({
+      parse,
+      posIndex: PARTS_OF_SPEECH.indexOf(parse.pos),
+      tag: hash(parse.pos + parse.inflection),
+      origin: hash(parse.pos + parse.derivation),
+      lemma: hash(parse.pos + parse.lemma),
+      ownScore: 0,
+    })),
+  };
+}
+
+export function describePause(marks: string): Spelling {
+  const word = hash(marks);
+  const parse: Parse = { lemma: marks, pos: 'X', inflection: '', rarity: 0, derivation: '' };
+  const choices = [{ parse, posIndex: PARTS_OF_SPEECH.length, tag: word, origin: word, lemma: word, ownScore: 0 }];
+  return { key: marks, word, shape: 0, ending: word, kinds: 0, usualTag: word, isPause: true, isVerb: false, choices };
+}
+
+export const SENTENCE_EDGE = describePause('');
+
+/** Features of a parse that no context changes. */
+export function ownFeatures({ key, word, shape, kinds, usualTag }: Spelling, choice: Choice): number[] {
+  const { parse, posIndex, tag, origin, lemma } = choice;
+  const unchanged = Number(parse.lemma === key);
+  const edit = hash(`${key.slice(-2)}>${parse.lemma.slice(-2)}`);
+  const features = [mix(1, tag), mix(2, origin), mix3(3, origin, tag), mix(4, lemma), mix3(5, word, lemma)];
+  features.push(mix3(6, origin, unchanged), mix3(7, edit, posIndex), mix3(8, kinds, origin), mix3(9, usualTag, tag));
+  features.push(mix3(10, word, posIndex), mix3(11, shape, origin), mix3(12, parse.rarity, origin));
+  features.push(mix3(13, hash(key.slice(0, 2)), posIndex), mix3(14, Math.min(key.length, 9), origin));
+  features.push(mix3(15, hash(parse.lemma.slice(-3)), posIndex), mix(16, hash(parse.lemma)) + posIndex);
+  for (let length = 1; length <= 4; length++) features.push(mix(16 + length, hash(key.slice(-length))) + posIndex);
+  for (let step = 1; step <= Math.min(parse.rarity, 9); step++) features.push(mix(21, step));
+  return features;
+}
+
+const CLAUSE_REACH = 15;
+
+/** Features of the place `at` in a sentence. A parse's `posIndex` is still to be added to each. */
+export function contextFeatures(sentence: readonly Spelling[], at: number): number[] {
+  const near = (offset: number) => sentence[at + offset] ?? SENTENCE_EDGE;
+  const { word, shape, kinds, usualTag, ending } = near(0);
+  const [earlier, before, after, later] = [near(-2), near(-1), near(1), near(2)];
+
+  // German and Hindi verbs are told from auxiliaries by what closes the clause, far from the word itself.
+  let toEnd = 0;
+  let verbAfter = 0;
+  while (toEnd < CLAUSE_REACH && !near(toEnd + 1).isPause) if (near(++toEnd).isVerb) verbAfter ||= near(toEnd).usualTag;
+  let toStart = 0;
+  let verbBefore = 0;
+  while (toStart > -CLAUSE_REACH && !near(toStart - 1).isPause) if (near(--toStart).isVerb) verbBefore = 1;
+  const last = toEnd > 0 ? near(toEnd).usualTag : 0;
+  const verbsAround = verbBefore + (verbAfter ? 2 : 0);
+
+  // prettier-ignore
+  return [
+    mix(30, before.word), mix(31, after.word), mix(32, earlier.word), mix(33, later.word),
+    mix(34, before.ending), mix(35, after.ending), mix(36, before.usualTag), mix(37, after.usualTag),
+    mix(38, later.kinds), mix3(39, after.kinds, later.kinds), mix3(40, earlier.kinds, before.kinds),
+    mix3(41, word, before.word), mix3(42, word, after.word), mix3(43, word, before.kinds), mix3(44, word, after.usualTag),
+    mix3(45, kinds, before.word), mix3(46, kinds, after.word), mix3(47, kinds, mix(before.kinds, after.kinds)),
+    mix3(48, ending, before.ending), mix3(49, ending, after.ending), mix3(50, shape, mix(before.shape, after.shape)),
+    mix3(51, shape, mix(kinds, Number(before.isPause))), mix3(52, shape, before.word), mix3(53, word, mix(shape, before.shape)),
+    mix3(54, word, last), mix3(55, word, verbAfter), mix3(56, kinds, verbsAround), mix3(57, usualTag, verbsAround),
+    mix3(58, usualTag, near(toStart).kinds), mix3(59, shape, mix(earlier.shape, before.kinds)),
+  ];
+}
+
+/** Features that join a parse's lemma or inflection with its neighbours. */
+export function choiceFeatures(sentence: readonly Spelling[], at: number, { tag, lemma, origin }: Choice): number[] {
+  const before = sentence[at - 1] ?? SENTENCE_EDGE;
+  const after = sentence[at + 1] ?? SENTENCE_EDGE;
+  // prettier-ignore
+  return [
+    mix3(70, tag, before.word), mix3(71, tag, after.word), mix3(72, tag, (sentence[at - 2] ?? SENTENCE_EDGE).word),
+    mix3(73, lemma, after.word), mix3(74, lemma, after.usualTag), mix3(75, lemma, before.kinds),
+    mix3(76, origin, before.kinds), mix3(77, origin, after.kinds),
+  ];
+}
+
+/** Features of two parses in a row. */
+export const pairFeatures = (first: Choice, second: Choice): number[] => [
+  mix3(80, first.posIndex, second.posIndex),
+  mix3(81, first.tag, second.tag),
+  mix3(82, first.tag, second.posIndex),
+  mix3(83, first.posIndex, second.tag),
+  mix3(84, first.lemma, second.tag),
+];

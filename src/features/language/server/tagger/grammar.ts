@@ -1,0 +1,65 @@
+import type { Lang } from '../../../../shared/model/languages';
+import type { Pos, Token } from '../../../../shared/model/tokens';
+import type { Word } from '../language';
+
+/** One way to read a word, before its sentence is considered. */
+export interface Parse {
+  lemma: string;
+  pos: Pos;
+  /** Tense, case or the like. Each lexicon has its own labels. */
+  inflection: string;
+  /** How much rarer than its rivals this parse is in running text, as a natural logarithm. */
+  rarity: number;
+  /** The rules that made it from a listed word, or nothing if it is listed itself. */
+  derivation: string;
+}
+
+/** The listed parses of a folded spelling. */
+export type Lexicon = (key: string) => Parse[];
+
+export interface TaggedWord extends Token {
+  key: string;
+  inflection: string;
+  /** The punctuation that follows, apart from quotation marks. */
+  pause: string;
+}
+
+/** What a language adds to the shared tagger. */
+export interface Grammar {
+  lang: Lang;
+  /** Matches a word that has letters of this language. */
+  script: RegExp;
+  /** Lemmas that are verbs in some sentences and auxiliaries in others. */
+  auxiliaries: readonly string[];
+  /** The spelling under which the lexicon lists a word. Lower case, unless given. */
+  fold?(text: string): string;
+  /** Divides a scanned word into the parts that can be tapped. */
+  split?(word: Word, sentence: string, lexicon: Lexicon): Word[];
+  /** The listed parses and those that rules lead to: clitics, compounds, other spellings. */
+  parse?(key: string, lexicon: Lexicon): Parse[];
+  /** Other parts of speech that a parse may serve as. */
+  convert?(parse: Parse, key: string, lexicon: Lexicon): Parse[];
+  /** Puts capitals into a lemma, which is lower case until then. Names keep theirs, unless given. */
+  spell?(parse: Parse, text: string): string;
+  /** Changes lemmas and links words once the whole sentence is tagged. */
+  finish?(words: TaggedWord[], lexicon: Lexicon): void;
+}
+
+export const keyOf = (grammar: Grammar, text: string): string => grammar.fold?.(text) ?? text.toLowerCase();
+
+export const derive = (parse: Parse, rule: string, changes: Partial<Parse> = {}): Parse => ({
+  ...parse,
+  derivation: `${parse.derivation}+${rule}`,
+  ...changes,
+});
+
+export const converted = (parse: Parse, pos: Pos, lemma = parse.lemma): Parse =>
+  derive(parse, parse.pos, { pos, lemma });
+
+export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
+
+export const partOf = (word: Word, from: number, to = word.text.length): Word => ({
+  start: word.start + from,
+  end: word.start + to,
+  text: word.text.slice(from, to),
+});

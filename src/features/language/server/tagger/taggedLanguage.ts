@@ -1,0 +1,105 @@
+import { readFileSync } from 'node:fs';
+import { brotliDecompressSync } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import type { Lang } from '../../../../shared/model/languages';
+import { packagePath } from '../../../../shared/server/packagePath';
+import type { Language } from '../language';
+import { chooseParses, sumWeights } from './chooseParses';
+import { describeWord, ownFeatures, WEIGHT_COUNT, type Spelling } from './features';
+import { keyOf, type Grammar, type Lexicon, type Parse, type TaggedWord } from './grammar';
+import { readLexicon } from './lexicon';
+import { knownParses, parseWord, spellLemma } from './parseWord';
+import { readSentence } from './readSentence';
+
+/** What training yields. On disk it is the weights, then the additions as JSON. */
+export interface Model {
+  weights: Int8Array;
+  /** Parses that the treebank has and the lexicon lacks, by key. */
+  additions: [string, Parse[]][];
+}
+
+const REMEMBERED_SPELLINGS = 4000;
+
+export const assetPath = (lang: Lang, kind: 'lexicon' | 'tagger'): string =>
+  packagePath('assets', 'language', `${lang}.${kind}.br`);
+
+export const loadLexicon = (lang: Lang): Lexicon =>
+  readLexicon(new Uint8Array(brotliDecompressSync(readFileSync(assetPath(lang, 'lexicon')))));
+
+function loadModel(lang: Lang): Model {
+  const bytes = brotliDecompressSync(readFileSync(assetPath(lang, 'tagger')));
+  return {
+    weights: new Int8Array(bytes.buffer, bytes.byteOffset, WEIGHT_COUNT),
+    additions: JSON.parse(bytes.toString('utf8', WEIGHT_COUNT)) as Model['additions'],
+  };
+}
+
+export function wordDescriber(
+  grammar: Grammar,
+  lexicon: Lexicon,
+  additions: Model['additions'],
+): (text: string) => Spelling {
+  const added = new Map(additions);
+  return (text) => {
+    const key = keyOf(grammar, text);
+    return describeWord(text, key, [...parseWord(text, grammar, lexicon), ...(added.get(key) ?? [])]);
+  };
+}
+
+/** A language whose parses come from its lexicon and grammar, and are chosen by the trained tagger. */
+export function taggedLanguage(
+  grammar: Grammar,
+  lexicon: Lexicon = loadLexicon(grammar.lang),
+  { weights, additions }: Model = loadModel(grammar.lang),
+): Language {
+  const describeAnew = wordDescriber(grammar, lexicon, additions);
+  const spellings = new LRUCache<string, Spelling>({
+    max: REMEMBERED_SPELLINGS,
+    memoMethod(text) {
+      const spelling = describeAnew(text);
+      for (const choice of spelling.choices) choice.ownScore = sumWeights(weights, ownFeatures(spelling, choice));
+      return spelling;
+    },
+  });
+  const reader = { grammar, lexicon, describe: (text: string) => spellings.get(text) ?? spellings.memo(text) };
+  const isKnown = (key: string) => !/\p{L}/u.test(key) || knownParses(key, grammar, lexicon).length > 0;
+
+  return {
+    tokenize(sentence, scanned) {
+      const places = readSentence(sentence, scanned, reader);
+      const chosen = chooseParses(
+        places.map(({ spelling }) => spelling),
+        weights,
+      );
+      const words: TaggedWord[] = [];
+      places.forEach(({ word, spelling: { key } }, at) => {
+        const parse = chosen[at]?.parse;
+        if (!word || !parse) return;
+        const lemma = (grammar.spell ?? spellLemma)(parse, word.text);
+        const next = places[at + 1];
+        const pause = next?.word ? '' : (next?.spelling.key ?? '.');
+        words.push({
+          start: word.start,
+          end: word.end,
+          lemma,
+          pos: parse.pos,
+          key,
+          inflection: parse.inflection,
+          pause,
+        });
+      });
+      grammar.finish?.(words, lexicon);
+      return words.map(({ start, end, lemma, pos, head }) =>
+        head === undefined ? { start, end, lemma, pos } : { start, end, lemma, pos, head },
+      );
+    },
+
+    knows(surface) {
+      const key = keyOf(grammar, surface);
+      // The hyphen stands for the clitic that some verb forms only occur with ("vendê-lo").
+      return (
+        isKnown(key) || isKnown(`${key}-`) || isKnown(`-${key}`) || (key.includes('-') && key.split('-').every(isKnown))
+      );
+    },
+  };
+}
