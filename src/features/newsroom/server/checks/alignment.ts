@@ -1,0 +1,75 @@
+import type { Lang } from '../../../../shared/model/languages';
+import type { Fault } from './fault';
+import { englishLetters } from './length';
+import { soundOf } from './names/sound';
+import { mentionsIn } from './numbers/checkNumbers';
+import type { Draft, Part, Passage } from './passage';
+
+const ANCHOR_CONSONANTS = 4;
+/** Lengths of a paragraph and its translation differ by about this variance for each letter (Gale and Church). */
+const LENGTH_VARIANCE = 2.5;
+const ANCHOR_WEIGHT = 3;
+/** How much better another order must fit before the given one is called wrong. */
+const SWAP_MARGIN = 6;
+const MERGED_VOICES: Record<string, string> = {
+  b: 'p',
+  d: 't',
+  g: 'k',
+  r: 'l',
+  m: 'n',
+  j: 's',
+  x: 's',
+  c: 's',
+  q: 'k',
+  f: 'p',
+  v: 'p',
+};
+
+/** What survives translation: length, numbers, and the consonants of names and borrowed words. */
+function outline({ text, words }: Part, lang: Lang) {
+  const sounds = words.map(({ surface }) =>
+    soundOf(surface)
+      .replace(/[aeiouhwy]/g, '')
+      .replace(/./g, (letter) => MERGED_VOICES[letter] ?? letter),
+  );
+  const anchors = new Set([
+    ...sounds.filter((sound) => sound.length >= ANCHOR_CONSONANTS).map((sound) => sound.slice(0, ANCHOR_CONSONANTS)),
+    ...mentionsIn(text, lang).flatMap(({ readings, isStated }) =>
+      isStated ? [`${readings[0]}`, `#${readings[0]}`] : [],
+    ),
+  ]);
+  return { anchors, letters: englishLetters(text, lang) };
+}
+
+type Outline = ReturnType<typeof outline>;
+
+function fit(a: Outline, b: Outline): number {
+  const shared = [...a.anchors].filter((anchor) => b.anchors.has(anchor)).length;
+  return shared * ANCHOR_WEIGHT - (a.letters - b.letters) ** 2 / (LENGTH_VARIANCE * (a.letters + b.letters + 1));
+}
+
+/** Two paragraphs that would match the original clearly better in each other's place. */
+function swappedPair(text: Passage, original: Passage): [number, number] | undefined {
+  const theirs = original.paragraphs.map((part) => outline(part, original.lang));
+  const fits = text.paragraphs
+    .map((part) => outline(part, text.lang))
+    .map((ours) => theirs.map((each) => fit(ours, each)));
+  const at = (ours: number, its: number) => fits[ours]?.[its] ?? 0;
+  return fits
+    .flatMap((_, a) => fits.slice(0, a).map((_row, b): [number, number] => [b, a]))
+    .find(([a, b]) => at(a, b) + at(b, a) - at(a, a) - at(b, b) > SWAP_MARGIN);
+}
+
+export function checkAlignment({ text, original }: Draft, paragraphCount: number | null): Fault[] {
+  const fault = (reason: string): Fault[] => [{ kind: 'paragraphs', reason }];
+  const count = text.paragraphs.length;
+  const wanted = paragraphCount ?? original?.paragraphs.length ?? Math.max(count, 1);
+  if (count !== wanted) return fault(`The text has ${count} paragraphs. It must have exactly ${wanted}.`);
+  const split = text.parts.find((part) => /[\n\r]/.test(part.text));
+  if (split) return fault(`${split.label} holds a line break. Keep each paragraph in one piece.`);
+  const pair = original?.paragraphs.length === count ? swappedPair(text, original) : undefined;
+  if (!pair) return [];
+  return fault(
+    `Paragraphs ${pair[0] + 1} and ${pair[1] + 1} do not match those of the original. Translate paragraph for paragraph, in order.`,
+  );
+}

@@ -1,0 +1,100 @@
+import anyAscii from 'any-ascii';
+import type { Lang } from '../../../../../shared/model/languages';
+import { loadFrequency } from '../../../../language/server/frequency';
+import { readCalendar } from '../numbers/calendar';
+import { isCapitalised, type Part, type Passage, type Word } from '../passage';
+import { OWN_LETTER, writesLatin } from '../script';
+
+/** The characters that Chinese keeps for the sounds of foreign names. */
+const SOUND_CHARACTERS =
+  /^[阿埃艾爱安昂奥澳巴芭拜班邦保堡鲍贝本比彼毕宾波玻伯博勃卜布查察茨达戴黛丹道德登邓迪蒂丁东杜顿多厄恩尔耳法凡范菲斐费芬丰冯佛夫弗福辅傅盖甘冈戈哥格葛贡古圭哈海罕汉豪赫黑亨洪侯胡华怀惠霍基吉加贾杰捷金津京卡喀凯坎康考柯科克肯库夸奎昆拉腊莱赖兰朗劳勒雷蕾黎里理利丽莉廉列林琳隆卢鲁路露伦罗洛吕马玛迈麦曼芒梅门蒙孟米密敏明摩莫墨默姆穆拿那纳娜奈南内尼妮涅宁纽努诺欧帕派潘庞培佩彭蓬皮珀普奇齐恰乔切钦琼丘冉热茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史士舒朔斯丝松苏索塔泰坦汤唐陶特腾提汀廷通图土托脱瓦万旺威韦维薇魏温文翁沃乌伍西希悉锡夏肖歇谢辛欣休逊雅亚延扬耶叶伊依易因尤约泽扎詹芝兹佐卓]+$/;
+/** Names made of ordinary words end in the kind of thing that they name: a party, a sea, a ministry. */
+const DESCRIPTIVE_NAME =
+  /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语]$/;
+const KATAKANA = /^[\p{scx=Katakana}]+$/u;
+const ACRONYM = /^(?:\p{Lu}\.?){2,}s?$/u;
+const EVERYDAY_ACRONYM =
+  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|PDG|M\.|[AP]\.?M\.?)$/;
+/** A name is about as frequent abroad as at home; an ordinary word is at least thirty times rarer there. */
+const NAME_ZIPF_GAP = 1.5;
+const EVERYDAY_NAME_ZIPF_GAP = 0.9;
+const FREQUENT_ZIPF = 4.5;
+const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
+  en: ['es', 'de', 'fr'],
+  es: ['en', 'de'],
+  fr: ['en', 'de'],
+  pt: ['en', 'de'],
+  de: ['en', 'fr'],
+};
+
+type Reader = Pick<Passage, 'lang' | 'analyser'>;
+
+export const isAcronym = ({ surface }: Word): boolean => ACRONYM.test(surface);
+
+/** Loosely: whether the word could be a name, by its form or its tag. */
+export const mayBeName = (word: Word, lang: Lang): boolean =>
+  isCapitalised(word) ||
+  (!/\p{Ll}/u.test(word.surface) && (word.pos === 'PROPN' || word.pos === 'X' || lang === 'hi' || lang === 'ar')) ||
+  KATAKANA.test(word.surface) ||
+  SOUND_CHARACTERS.test(word.surface);
+
+/** How much rarer the spelling is in other languages of the Latin script. */
+export function zipfGap(spelling: string, lang: Lang): number {
+  const abroad = (NEIGHBOURS[lang] ?? [])
+    .map(loadFrequency)
+    .map((zipf) => Math.max(zipf(spelling), zipf(anyAscii(spelling))));
+  return loadFrequency(lang)(spelling) - Math.min(...abroad);
+}
+
+function isOrdinaryWord(spelling: string, { lang, analyser }: Reader): boolean {
+  const plain = lang === 'de' ? spelling : spelling.toLowerCase();
+  const [token] = analyser.analyse(plain).tokens;
+  return !token || (token.pos !== 'PROPN' && analyser.knows(plain, token));
+}
+
+function isCapitalisedName(word: Word, reader: Reader, isTranslation: boolean): boolean {
+  const { lang, analyser } = reader;
+  const spelling = word.surface.replace(/['’]s$/, '');
+  const isKnown = analyser.knows(word.surface, word);
+  if (word.pos !== 'PROPN' && (word.opens || lang === 'de' || (isKnown && !isAcronym(word)))) return false;
+  if (!isKnown || isAcronym(word)) return true;
+  const isOrdinary = isOrdinaryWord(spelling, reader);
+  if (!writesLatin(lang)) return !isOrdinary;
+  const gap = zipfGap(spelling, lang);
+  if (isOrdinary) return gap < EVERYDAY_NAME_ZIPF_GAP && lang === 'en' && !word.opens;
+  // A name that only this language has (Londres) is the translation of another.
+  return gap < NAME_ZIPF_GAP || !isTranslation || loadFrequency(lang)(spelling) < FREQUENT_ZIPF - 1;
+}
+
+function isLoanwords(katakana: string): boolean {
+  const zipf = loadFrequency('ja');
+  const cuts = Array.from({ length: Math.max(0, katakana.length - 4) }, (_, at) => at + 3);
+  return cuts.some(
+    (at) => zipf(katakana.slice(0, at)) > 0 && (zipf(katakana.slice(at)) > 0 || isLoanwords(katakana.slice(at))),
+  );
+}
+
+function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean): boolean {
+  const { lang, analyser } = reader;
+  const { surface, pos } = word;
+  if (surface.length < 2 || /\p{N}|^[IVXL]+e?$/u.test(surface)) return false;
+  if (EVERYDAY_ACRONYM.test(surface) || (lang === 'ja' && /^\p{sc=Hiragana}+$/u.test(surface))) return false;
+  if (!OWN_LETTER[lang].test(surface)) return isCapitalised(word);
+  if (isCapitalised(word)) return isCapitalisedName(word, reader, isTranslation);
+  if (/\p{Ll}/u.test(surface)) return false;
+  const isKnown = analyser.knows(surface, word);
+  if (lang === 'hi' || lang === 'ar') return pos === 'PROPN';
+  if (KATAKANA.test(surface)) return pos === 'PROPN' || (!isKnown && !isLoanwords(surface));
+  const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
+  if (lang === 'zh' && SOUND_CHARACTERS.test(surface)) return pos === 'PROPN' || !isKnown || isBesideDot;
+  return pos === 'PROPN' && (isKnown || surface.length <= 3) && !(isTranslation && DESCRIPTIVE_NAME.test(surface));
+}
+
+/** The words of a part that are surely names. Those that are ordinary words too are left alone. */
+export const namesIn = (part: Part, reader: Reader, isTranslation: boolean): Word[] =>
+  part.words.filter(
+    (word) =>
+      isName(word, part, reader, isTranslation) &&
+      readCalendar(word.surface, reader.lang).length === 0 &&
+      !/^.{1,2}月/.test(word.surface),
+  );

@@ -1,0 +1,163 @@
+import { writesSpaces, type Lang } from '../../../../../shared/model/languages';
+import { foldWord } from '../numbers/numberWords';
+import { runsOf, type Draft, type Part, type Passage, type Word } from '../passage';
+import { writesLatin } from '../script';
+import { isAcronym, mayBeName } from './findNames';
+import { placesIn, placesRelatedTo } from './places';
+import { soundOf, soundRuler } from './sound';
+
+/** What the source and the original name, and whether a word of the text is among it. */
+export interface GivenNames {
+  hasPlace(id: string): boolean;
+  /** Whether it is spelled, or very nearly sounds, like a word of the source. */
+  holds(word: Word): boolean;
+  /** The same, allowing for transliteration. */
+  has(word: Word, part: Part): boolean;
+}
+
+const LONGEST_JOIN_WORDS = 4;
+/**
+ * How far a name's sound may be from a given one. The fewer names it could be by chance, the further: any word of
+ * the source, any of its names, a name in the same paragraph, or one there that nothing else in the text stands for.
+ */
+const REACH = { word: 0.12, name: 0.25, nearby: 0.36, spare: 0.56 };
+/** Between two spellings in one script a name moves less. */
+const SAME_SCRIPT_SHARE = 0.7;
+
+const bare = (surface: string) => surface.replace(/['’]s$/, '');
+const spellingOf = (word: string) => foldWord(bare(word)).replace(/[^\p{L}\p{M}]/gu, '');
+
+const soundsOf = ({ surface, lemma, reading }: Word, lang: Lang): string[] =>
+  [...new Set([bare(surface), lemma, (lang === 'ja' && reading) || surface])].map(soundOf);
+
+/** One language's word is another's two: Las Vegas, ラスベガス. */
+function joinedSounds(run: readonly Word[], lang: Lang): string[] {
+  const sounds = run.map(({ surface }) => soundOf(bare(surface)));
+  return [
+    ...run.flatMap((word) => [...soundsOf(word, lang), ...word.surface.split('-').map(soundOf)]),
+    ...sounds.flatMap((_, at) =>
+      sounds.slice(at + 1, at + LONGEST_JOIN_WORDS).map((_next, more) => sounds.slice(at, at + more + 2).join('')),
+    ),
+  ].filter(Boolean);
+}
+
+const nameRuns = ({ words }: Part, lang: Lang) => runsOf(words, (word) => mayBeName(word, lang));
+const nameSounds = (part: Part, lang: Lang) => nameRuns(part, lang).flatMap((run) => joinedSounds(run, lang));
+
+function indexOf({ parts, words, lang }: Passage) {
+  return {
+    names: [...new Set(parts.flatMap((part) => nameSounds(part, lang)))],
+    spellings: new Set(words.flatMap(({ surface, lemma }) => [surface, lemma, ...surface.split('-')].map(spellingOf))),
+    sounds: [...new Set(words.flatMap((word) => soundsOf(word, lang)))],
+    initials: parts.flatMap((part) =>
+      nameRuns(part, lang).map((run) =>
+        run
+          .map(({ surface }) => surface[0])
+          .join('')
+          .toLowerCase(),
+      ),
+    ),
+    places: new Set([
+      ...placesIn(words, lang).map(({ id }) => id),
+      ...words.flatMap((word) => placesRelatedTo(word, lang)),
+    ]),
+  };
+}
+
+const indexes = new WeakMap<Passage, ReturnType<typeof indexOf>>();
+
+/** A name with what touches it, which a segmenter may have cut off: 科瓦|契奇, ハー|コート. */
+function withNeighbours(word: Word, part: Part, lang: Lang): string[] {
+  const run = nameRuns(part, lang).find((words) => words.includes(word)) ?? [];
+  const at = run.indexOf(word);
+  const spans = [
+    [at - 1, at + 1],
+    [at, at + 2],
+    [at - 1, at + 2],
+    [at, at + 3],
+    [at - 2, at + 1],
+    [0, run.length],
+  ];
+  return spans.flatMap(([from = -1, to = 0]) =>
+    from < 0 || to > run.length
+      ? []
+      : run
+          .slice(from, to)
+          .map(({ surface }) => soundOf(surface))
+          .join(''),
+  );
+}
+
+function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): GivenNames {
+  const index = indexes.get(reference) ?? indexOf(reference);
+  indexes.set(reference, index);
+  const distance = soundRuler(reference.lang, text.lang);
+  const isNear = (sounds: string[], others: string[], reach: number) =>
+    sounds.some((sound) =>
+      others.some((other) => Math.abs(other.length - sound.length) <= 6 && distance(sound, other) <= reach),
+    );
+
+  function holds(word: Word): boolean {
+    const spellings = [word.surface, word.lemma].map(spellingOf);
+    return (
+      spellings.some((spelling) => index.spellings.has(spelling)) ||
+      (!writesSpaces(reference.lang) && reference.text.includes(word.surface)) ||
+      (isAcronym(word) && index.initials.some((initials) => initials.includes(spellings[0] ?? ''))) ||
+      isNear(soundsOf(word, text.lang), index.sounds, REACH.word)
+    );
+  }
+
+  function soundsLike(word: Word, part: Part): boolean {
+    const isSameScript =
+      reference.lang === text.lang || (writesLatin(reference.lang) && /^\p{sc=Latin}/u.test(word.surface));
+    const share = isSameScript ? SAME_SCRIPT_SHARE : 1;
+    const own = soundsOf(word, text.lang);
+    const sounds = [...own, ...withNeighbours(word, part, text.lang)];
+    // A piece of a longer name, or a name with an ending: Bolivian.
+    const overlaps = (name: string) =>
+      own.some((sound) => Math.min(sound.length, name.length) >= 5 && (name.includes(sound) || sound.startsWith(name)));
+    if (isNear(sounds, index.names, REACH.name * share) || index.names.some(overlaps)) return true;
+    const counterpart = isAligned ? reference.parts[text.parts.indexOf(part)] : undefined;
+    if (!counterpart) return false;
+    if (isNear(sounds, nameSounds(counterpart, reference.lang), REACH.nearby * share)) return true;
+    // Japanese spells borrowed words as it does names.
+    if (text.lang === 'ja' && isNear(sounds, joinedSounds(counterpart.words, reference.lang), REACH.nearby))
+      return true;
+    const ours = nameSounds(part, text.lang).filter((sound) => !sounds.includes(sound));
+    const isSpare = (other: Word) =>
+      mayBeName(other, reference.lang) && !isNear(soundsOf(other, reference.lang), ours, REACH.name);
+    const spare = runsOf(counterpart.words, isSpare).filter((run) =>
+      run.some(({ pos, opens }) => pos === 'PROPN' || !opens),
+    );
+    return isNear(
+      sounds,
+      spare.flatMap((run) => joinedSounds(run, reference.lang)),
+      REACH.spare * share,
+    );
+  }
+
+  const isOfPlace = (word: Word) => placesRelatedTo(word, text.lang).some((id) => index.places.has(id));
+  return {
+    holds,
+    hasPlace: (id) => index.places.has(id),
+    has: (word, part) => holds(word) || isOfPlace(word) || soundsLike(word, part),
+  };
+}
+
+export function givenNames({ text, source, original }: Draft): GivenNames {
+  const givers = [
+    ...(original ? [namesGivenBy(original, text, true)] : []),
+    ...(original === source ? [] : [namesGivenBy(source, text, false)]),
+  ];
+  const has = (word: Word, part: Part): boolean =>
+    givers.some((giver) => giver.has(word, part)) ||
+    (word.surface.includes('-') &&
+      word.surface
+        .split('-')
+        .some((piece) => piece.length > 2 && has({ ...word, surface: piece, lemma: piece }, part)));
+  return {
+    has,
+    holds: (word) => givers.some((giver) => giver.holds(word)),
+    hasPlace: (id) => givers.some((giver) => giver.hasPlace(id)),
+  };
+}
