@@ -1,7 +1,8 @@
 import { removeDatabases } from './sqliteNative';
 
-jest.mock('expo-sqlite/build/ExpoSQLite', () => require('./sqliteNative'));
-jest.mock('expo-sqlite/build/SQLiteDevToolsClient', () => ({
+// By path, as the package exports neither file.
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqliteNative'));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync: async () => undefined,
   unregisterDatabaseForDevToolsAsync: async () => undefined,
 }));
