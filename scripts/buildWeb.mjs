@@ -25,6 +25,7 @@ const forBrowsers = {
   tsconfigRaw: {},
   logLevel: 'error',
   alias: { 'react-native': 'react-native-web' },
+  mainFields: ['browser', 'module', 'main'],
   resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
   loader: { '.js': 'jsx', '.png': 'file', '.svg': 'file', '.ttf': 'file', '.wasm': 'file', '.woff2': 'file' },
   define: {

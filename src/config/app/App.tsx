@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { WelcomeScreen } from '../../features/account/app/WelcomeScreen';
 import { newProfile } from '../../features/account/model/profile';
@@ -12,7 +11,7 @@ import { useI18n } from '../../shared/app/i18n/i18n';
 import { commonMessages } from '../../shared/app/i18n/messages/common';
 import { API_URL } from './apiUrl';
 import { Frame } from './Frame';
-import { onFirstScreen, type Obstacle } from './platform';
+import { onFirstScreen, RootView, type Obstacle } from './platform';
 import { SignedIn } from './SignedIn';
 import { useStage } from './useStage';
 
@@ -52,11 +51,11 @@ function CurrentStage(): ReactElement | null {
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <RootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <CurrentStage />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </RootView>
   );
 }
 

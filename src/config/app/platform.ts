@@ -8,6 +8,8 @@ import type { ThemeChoice } from '../../shared/model/appearance';
 import type { Lang } from '../../shared/model/languages';
 import { loadFonts } from './fonts';
 
+export { GestureHandlerRootView as RootView } from 'react-native-gesture-handler';
+
 /** Why the app cannot keep data here. Only browsers have such reasons. */
 export type Obstacle = 'otherTab' | 'insecure';
 

@@ -3,6 +3,9 @@ import type { Palette } from '../../shared/app/theme/tokens';
 import type { ThemeChoice } from '../../shared/model/appearance';
 import { directionOf, type Lang } from '../../shared/model/languages';
 
+// Browsers have no swipe back, so the gesture library stays out of the page.
+export { View as RootView } from 'react-native';
+
 export type Obstacle = 'otherTab' | 'insecure';
 
 // The content security policy forbids the code that zod would generate.

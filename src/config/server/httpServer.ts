@@ -49,6 +49,12 @@ export async function buildHttpServer(needs: HttpServerNeeds): Promise<FastifyIn
   server.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(replyWithError).decorateRequest('userId', '');
 
+  // Many clients say JSON on every request, also on those that have no body.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
   await server.register(async (api) => {
     api.addHook('onRequest', (_request, reply, done) => {
       reply.headers(API_HEADERS);
