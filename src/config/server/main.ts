@@ -33,6 +33,18 @@ program
   .action(async (options: { lang: string }) => (await import('./commands/analyse')).analyse(options));
 
 program
+  .command('backup')
+  .description('write the whole database to a file that either engine restores')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./commands/backup')).backup(file));
+
+program
+  .command('restore')
+  .description('replace the whole database with a backup')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./commands/restore')).restore(file));
+
+program
   .command('worker', { hidden: true })
   .argument('[args...]')
   .action(async (args: string[]) => (await import('./commands/worker')).worker(args));

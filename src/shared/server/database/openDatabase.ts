@@ -35,11 +35,13 @@ async function sqliteDialect(dataDir: string): Promise<Dialect> {
 async function postgresDialect(connectionString: string): Promise<Dialect> {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true });
+  const { default: cursor } = await import('pg-cursor');
+  // One connection stays open, which is how `restore` sees that a server is running.
+  const pool = new pg.Pool({ connectionString, min: 1, connectionTimeoutMillis: 5000, keepAlive: true });
   // A lost connection fails its own query and is replaced. Unheard, the event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor });
 }
 
 /** Opens the database and brings its tables up to date. */

@@ -1,0 +1,26 @@
+import type { Tables } from '../../../shared/server/database/schema';
+
+// A record, so that a new table cannot be forgotten. Each comes after the tables that it refers to.
+const IN_ORDER: Record<keyof Tables, true> = {
+  users: true,
+  profiles: true,
+  sessions: true,
+  signInCodes: true,
+  rateLimits: true,
+  learningRecords: true,
+  syncMarks: true,
+  cardAliases: true,
+  stories: true,
+  versions: true,
+  glossaries: true,
+  narrations: true,
+  contentState: true,
+  modelReplies: true,
+  setbacks: true,
+  leases: true,
+};
+
+export const TABLES = Object.keys(IN_ORDER) as (keyof Tables)[];
+
+/** A lease speaks of a running process, which a restored database does not have. */
+export const BACKED_UP_TABLES = TABLES.filter((table) => table !== 'leases');
