@@ -1,6 +1,6 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 export interface DownloadProgress {
@@ -18,6 +18,14 @@ interface Download {
 
 const STALL_MS = 30_000;
 const PROGRESS_STEP_BYTES = 1_000_000;
+
+/** Clears what killed processes left behind. A live download writes, or gives up, within STALL_MS. */
+async function removeAbandonedParts(folder: string): Promise<void> {
+  for (const name of (await readdir(folder)).filter((file) => /\.\d+\.part$/.test(file))) {
+    const part = await stat(join(folder, name)).catch(() => undefined);
+    if (part && Date.now() - part.mtimeMs > 2 * STALL_MS) await rm(join(folder, name), { force: true });
+  }
+}
 
 /** The file appears whole or not at all, also when two processes fetch it at once. */
 export async function downloadFile({ url, path, onProgress, signal }: Download): Promise<void> {
@@ -44,6 +52,7 @@ export async function downloadFile({ url, path, onProgress, signal }: Download):
       }
     };
     await mkdir(dirname(path), { recursive: true });
+    await removeAbandonedParts(dirname(path));
     await pipeline(counted, createWriteStream(partial));
     await rename(partial, path);
   } catch (error) {

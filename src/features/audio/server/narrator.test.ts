@@ -6,6 +6,7 @@ import {
   readFileSync,
   rmSync,
   symlinkSync,
+  utimesSync,
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -63,6 +64,9 @@ test("the operator's voice is found by its name or its configuration, before the
 });
 
 function breakOffDownload() {
+  const leftByKilledRun = path.join(voicesDir, `${NAME}.1.part`);
+  writeFileSync(leftByKilledRun, 'half');
+  utimesSync(leftByKilledRun, 0, 0);
   hub.routes[`${HUB_PATH}.json`] = serve(JSON.stringify(CONFIG));
   hub.routes[HUB_PATH] = (response) =>
     response.writeHead(200, { 'content-length': 99 }).write('half', () => response.destroy());

@@ -16,7 +16,8 @@ export interface HtmlNode {
 const TEXT_NODE = 3;
 /** Browsers stop at 512. Finding the article takes time that grows steeply with depth. */
 const MAX_DEPTH = 200;
-const MAX_NODES = 100_000;
+const MAX_TAGS = 60_000;
+const TOO_COMPLEX = 'the markup is too large or too deeply nested';
 
 const BLOCK =
   /^(p|div|br|hr|h[1-6]|li|[uod]l|d[dt]|blockquote|pre|section|article|main|header|footer|table|t[rdh]|address|center)$/;
@@ -27,24 +28,21 @@ const NOT_STORY = [
   '.twitter-tweet, .instagram-media, .tiktok-embed',
 ].join(', ');
 
-function requireModestSize(root: HtmlNode): void {
-  let count = 0;
-  const visit = (node: HtmlNode, depth: number): void => {
-    if (depth > MAX_DEPTH || ++count > MAX_NODES) throw new Error('the markup is too large or too deeply nested');
-    for (const child of node.childNodes) visit(child, depth + 1);
-  };
-  visit(root, 0);
+function requireModestDepth(node: HtmlNode, depth = 0): void {
+  if (depth > MAX_DEPTH) throw new Error(TOO_COMPLEX);
+  for (const child of node.childNodes) requireModestDepth(child, depth + 1);
 }
 
 /** Parses a page or a fragment. No script runs and nothing is fetched. */
 export function parseHtml(html: string): HtmlNode {
+  if (html.split(/<[a-z]/i, MAX_TAGS + 1).length > MAX_TAGS) throw new Error(TOO_COMPLEX);
   const isWhole = /<html[\s>]/i.test(html) && /<body[\s>]/i.test(html);
   // linkedom adds none of the elements that HTML lets a page leave out.
   const whole = isWhole
     ? html
     : `<html><body>${html.replace(/<(!doctype|\/?(html|head|body))\b[^<>]*>/gi, '')}</body></html>`;
   const { document } = parseHTML(whole) as unknown as { document: HtmlNode };
-  requireModestSize(document);
+  requireModestDepth(document);
   return document;
 }
 

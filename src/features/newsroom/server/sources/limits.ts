@@ -2,6 +2,8 @@
 export const MAX_BYTES = 5_000_000;
 /** For one address, redirects and body included. */
 export const FETCH_TIMEOUT_MS = 15_000;
+/** For parsing one feed or page; a large news page takes under a second. */
+export const PARSE_TIMEOUT_MS = 8000;
 export const MAX_REDIRECTS = 5;
 /** No further linked page is opened after this long. */
 export const SEARCH_TIMEOUT_MS = 3 * 60_000;

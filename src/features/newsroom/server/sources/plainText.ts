@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 // Joiners stay, because Hindi and Arabic spell with them.
 const INVISIBLE = /(?![\s\u200c\u200d])[\p{Cc}\p{Cf}]|\ufeff/gu;
 export const UNSPACED_LETTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/gu;
@@ -6,7 +8,7 @@ const UNSPACED_LETTERS_PER_WORD = 1.7;
 
 /** One line of text, the same however it was spaced, accented or padded with invisible characters. */
 export const cleanLine = (text: string): string =>
-  text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  stripVTControlCharacters(text).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 
 /** An estimate that serves every script, before the language is known. */
 export function countWords(paragraphs: readonly string[]): number {

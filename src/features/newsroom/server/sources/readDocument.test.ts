@@ -26,6 +26,7 @@ test.each([
   ['decomposed accents', clean.normalize('NFD')],
   ['stray blanks', `\n \n  ${clean.replaceAll('\n', ' \t\n').replaceAll('. ', '.\u00a0 \u200b')}\n\n`],
   ['wrapped lines', clean.replace(/(?=.{73})(.{1,72}) /g, '$1\n')],
+  ['colour codes from a terminal', `\x1b[32m${clean}\x1b[0m`],
   ['a Markdown heading', `# ${clean}`],
 ])('a text file with %s is the same story', async (_, content) => {
   const expected = await gatherFile(clean);

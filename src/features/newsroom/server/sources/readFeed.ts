@@ -8,6 +8,7 @@ import { openLicence } from './licence';
 import { cleanLine, countWords } from './plainText';
 import { MIN_WORDS } from './limits';
 import { storyKey, textKey } from './storyKey';
+import { withinTimeLimit } from './timeLimit';
 import { webUrl } from './webClient';
 
 type Optional = string | undefined;
@@ -133,8 +134,10 @@ export function readFeed(xml: string, feedUrl: string | null): Candidate[] {
   // The parser would hand over the half of an item that a broken download ends with.
   if (!/<\/(\w+:)?(rss|feed|rdf)\s*>/i.test(xml)) throw new Error('a broken feed: it is cut off before its end');
   try {
-    const { name, entries } = parseEntries(xml);
-    return entries.map((entry) => toCandidate(entry, fieldText(name), feedUrl));
+    return withinTimeLimit(() => {
+      const { name, entries } = parseEntries(xml);
+      return entries.map((entry) => toCandidate(entry, fieldText(name), feedUrl));
+    });
   } catch (error) {
     throw new Error(`a broken feed: ${cleanLine(messageOf(error))}`);
   }

@@ -7,6 +7,7 @@ import { openLicence } from './licence';
 import { readableText } from './paywall';
 import { countWords, endsSentence } from './plainText';
 import { storyKey, textKey } from './storyKey';
+import { withinTimeLimit } from './timeLimit';
 import { webUrl } from './webClient';
 
 const MAX_LABEL_WORDS = 10;
@@ -29,8 +30,7 @@ function withoutOuterLabels(paragraphs: string[]): string[] {
   return paragraphs.slice(paragraphs.findIndex(isProse), paragraphs.findLastIndex(isProse) + 1);
 }
 
-/** The article on a web page, without the site around it. */
-export function readPage(html: string, address: string | null): Candidate {
+function extractArticle(html: string, address: string | null): Candidate {
   const url = webUrl(address);
   const page = parseHtml(html);
   // Readability takes the page apart, so everything else is read first.
@@ -65,3 +65,7 @@ export function readPage(html: string, address: string | null): Candidate {
   };
   return isFromGlobalVoices ? underGlobalVoicesTerms(candidate) : candidate;
 }
+
+/** The article on a web page, without the site around it. */
+export const readPage = (html: string, address: string | null): Candidate =>
+  withinTimeLimit(() => extractArticle(html, address));

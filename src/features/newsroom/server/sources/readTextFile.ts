@@ -18,7 +18,7 @@ function paragraphsOfBlock(block: string): string[] {
 /** A story whose first line is its headline. */
 export function readTextFile(text: string): Candidate {
   const [headline = '', ...lines] = text
-    .split(/\r*\n|[\r\u0085\u2028\u2029]/)
+    .split(/\r{0,2}\n|[\r\u0085\u2028\u2029]/)
     .map(cleanLine)
     .join('\n')
     .trim()
