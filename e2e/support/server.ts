@@ -7,16 +7,32 @@ import { packagePath } from '../../src/shared/server/packagePath';
 import { createLocation } from '../../test/server/engines';
 import { eventually } from './eventually';
 
+const BUILT_PROGRAM = packagePath('dist/server/newsvocab.js');
+
+export const requestsTo = (url) =>
+  async function request(method, route, { token, body } = {}) {
+    const reply = await fetch(url + route, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    return { status: reply.status, body: reply.status === 204 ? null : await reply.json() };
+  };
+
 /** The built product, serving on loopback with the sample edition. `db` is its database. */
-export async function startServer({ engine = 'sqlite', env = {}, args = ['--no-pipeline'] } = {}) {
-  const location = await createLocation(engine);
+export async function startServer(options = {}) {
+  const { engine = 'sqlite', env = {}, args = ['--no-pipeline'], program = BUILT_PROGRAM } = options;
+  const location = options.location ?? (await createLocation(engine));
   let child;
   let output = '';
   let port = '0';
 
   async function start() {
     const printedBefore = output.length;
-    child = spawn(process.execPath, [packagePath('dist/server/newsvocab.js'), 'serve', ...args], {
+    child = spawn(process.execPath, [program, 'serve', ...args], {
       cwd: location.dataDir,
       env: {
         PATH: process.env.PATH,
@@ -53,17 +69,7 @@ export async function startServer({ engine = 'sqlite', env = {}, args = ['--no-p
   const url = await start();
   const db = await openDatabase(location);
 
-  async function request(method, route, { token, body } = {}) {
-    const reply = await fetch(url + route, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
-    });
-    return { status: reply.status, body: reply.status === 204 ? null : await reply.json() };
-  }
+  const request = requestsTo(url);
 
   return {
     url,
@@ -97,7 +103,7 @@ export async function startServer({ engine = 'sqlite', env = {}, args = ['--no-p
     async close() {
       await stop();
       await db.destroy();
-      await location.remove();
+      if (!options.location) await location.remove();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every refusal: a stable code for programs, and one line for people. */
 export const apiErrorSchema = z.object({ error: z.string(), message: z.string() });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export const levelSchema = z.enum(LEVELS);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { isoTimeSchema, toIsoTime } from './time';
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair does not survive UTF-8.

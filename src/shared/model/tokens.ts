@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Universal Dependencies' tags, less punctuation and symbols: tokens are words only. */
 // prettier-ignore

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { langSchema } from '../../../shared/model/languages';
 import { levelSchema } from '../../../shared/model/levels';
 import { TEXT_SIZES_PT, THEME_CHOICES } from '../../../shared/model/appearance';
