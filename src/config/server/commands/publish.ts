@@ -22,7 +22,7 @@ function shortfall({ tally, haltedBy }: Run, { items, isUpToDate }: Found): stri
   if (haltedBy) return haltedBy.message;
   if (publishedAnything(tally)) return null;
   const [failure] = tally.failures;
-  if (failure) return `Nothing was published: the model's answers were all rejected. ${failure.reason}`;
+  if (failure) return `Nothing was published. First failure: ${failure.what}. ${failure.reason}`;
   const [item] = items;
   if (!item || isUpToDate || items.some(({ story }) => story)) return null;
   return `No story could be taken. "${item.title}": ${item.skipped}.${items.length > 1 ? ' --dry-run shows the rest.' : ''}`;

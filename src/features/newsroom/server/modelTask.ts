@@ -59,11 +59,7 @@ async function tryTask(run: Run, task: ModelTask): Promise<void> {
     .executeTakeFirst();
   if (run.haltedBy || !mayTry(run, setback)) return;
   const earlier = setback ? { attempt: setback.tries * task.attemptsATry, reasons: [setback.reason] } : null;
-  const reason = await task.work(askOnce(run, task.name), earlier).catch((error: unknown) => {
-    // A model that cannot be had is no fault of this task's. Anything else must not hold back the others.
-    if (error instanceof ModelUnavailable || error === run.haltedBy) throw error;
-    return messageOf(error);
-  });
+  const reason = await task.work(askOnce(run, task.name), earlier);
   if (reason !== null) {
     const failed = { tries: (setback?.tries ?? 0) + 1, reason, triedAtMs: Date.now() };
     await db
@@ -76,11 +72,15 @@ async function tryTask(run: Run, task: ModelTask): Promise<void> {
   await db.deleteFrom('modelReplies').where('task', '=', task.name).execute();
 }
 
-/** Gives the task one try, unless it has had its share. Never rejects: what stops the run is in `run.haltedBy`. */
+/** Gives the task one try, unless it has had its share. Never rejects. */
 export async function runTask(run: Run, task: ModelTask): Promise<void> {
-  await run.tasks.add(() => tryTask(run, task).catch((error: unknown) => halt(run, error)), {
-    priority: task.priority,
-  });
+  function onError(error: unknown): void {
+    if (error instanceof ModelUnavailable || error === run.haltedBy) return halt(run, error);
+    // Not the model's fault, so it costs no try, and the next run replays the replies.
+    run.brokenTasks.add(task.name);
+    run.tally.failures.push({ what: task.what, reason: messageOf(error) });
+  }
+  await run.tasks.add(() => tryTask(run, task).catch(onError), { priority: task.priority });
 }
 
 export async function forgetRepliesBefore(db: Db, timeMs: number): Promise<void> {

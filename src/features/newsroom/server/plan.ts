@@ -28,7 +28,8 @@ export async function plan(run: Run): Promise<Step[]> {
     .where('storyId', 'in', storyIds)
     .execute();
   const published = new Set(versions.map(({ id }) => id));
-  const setAside = new Set(setbacks.filter((setback) => !mayTry(run, setback)).map(({ task }) => task));
+  const resting = setbacks.filter((setback) => !mayTry(run, setback)).map(({ task }) => task);
+  const setAside = new Set([...resting, ...run.brokenTasks]);
 
   function missingSlots({ id: storyId, lang: ownLang }: PendingStory, langs: readonly Lang[]): VersionSlot[] {
     return LEVELS.flatMap((level) => {

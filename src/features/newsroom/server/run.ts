@@ -27,6 +27,8 @@ export interface Run extends Newsroom {
   retryBeforeMs: number;
   /** A task keeps its place through all its attempts, so that begun work is finished first. */
   tasks: PQueue;
+  /** Tasks that threw, which this run leaves alone from then on. */
+  brokenTasks: Set<string>;
   tally: Tally;
   /** Set when nothing more can be asked or stored. Calls in flight are still finished and kept. */
   haltedBy: Error | null;
@@ -36,6 +38,7 @@ export const startRun = (newsroom: Newsroom): Run => ({
   ...newsroom,
   retryBeforeMs: Date.now() - newsroom.retryAfterMs,
   tasks: new PQueue({ concurrency: newsroom.model.concurrency }),
+  brokenTasks: new Set(),
   tally: newTally(),
   haltedBy: null,
 });

@@ -30,9 +30,9 @@ export type Answered<Answer> = { answer: Answer; rejection?: never } | { answer?
 const MAX_REASONS = 30;
 
 const REJECTIONS = {
-  'cut-off': { kind: 'cut-off', reason: 'The answer was too long and was cut off.' },
+  'cut-off': { kind: 'cut-off', reason: "The model's answer was too long and was cut off." },
   refused: { kind: 'refused', reason: 'The model refused the request.' },
-  shape: { kind: 'shape', reason: 'The answer was not JSON of the requested shape.' },
+  shape: { kind: 'shape', reason: "The model's answer was not JSON of the requested shape." },
 } satisfies Record<string, Rejection>;
 
 function feedbackMessages({ attempt, reasons, rejectedAnswer }: Feedback, task: string): Message[] {

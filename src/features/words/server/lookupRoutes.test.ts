@@ -1,0 +1,111 @@
+import { definitionOf } from '../../../../test/model/answers';
+import { FERRY_STORY, LIBRARY_STORY } from '../../../../test/model/stories';
+import { createGate, createTestNewsroom } from '../../../../test/model/testNewsroom';
+import { describeOnEachEngine } from '../../../../test/server/engines';
+import { checkGlossary } from '../../newsroom/server/checks/checkGlossary';
+import { publishVersion } from '../../newsroom/server/publishVersion';
+import { fillGap } from './fillGap';
+
+describeOnEachEngine('GET /lookup', (engine) => {
+  let newsroom;
+  let standIn;
+  let version;
+  const lookUp = (p, t, { id } = version) => newsroom.get(`/lookup?versionId=${id}&p=${p}&t=${t}&native=es`);
+
+  beforeEach(async () => {
+    ({ standIn } = newsroom = await createTestNewsroom(engine, { LANGUAGES: 'en', LLM_CONCURRENCY: '1' }));
+    await newsroom.publish(LIBRARY_STORY);
+    version = await newsroom.version('en', 'beginner', 'es');
+    standIn.calls.length = 0;
+  });
+  afterEach(() => newsroom.close());
+
+  test('fills a gap once for all who ask, in every level, and the glossary shows it', async () => {
+    standIn.delayMs = 100;
+    const advanced = await newsroom.version('en', 'advanced', 'es');
+    const replies = await Promise.all([lookUp(0, 2), lookUp(0, 2), lookUp(-1, 2), lookUp(0, 2, advanced)]);
+    const sense = { definition: definitionOf('open', 'es'), example: 'Today we learn the word “open” at school.' };
+    expect(replies[0].body).toEqual({
+      ...{ versionId: version.id, paragraphIndex: 0, tokenIndex: 2 },
+      ...{ surface: 'opened', lemma: 'open', pos: 'VERB', audioUrl: null, ...sense },
+    });
+    expect(replies.map(({ body }) => body.surface)).toEqual(['opened', 'opened', 'opens', 'opened']);
+    const { glossary } = await newsroom.version('en', 'intermediate', 'es');
+    expect(glossary.senses).toEqual([sense]);
+    expect(glossary.paragraphs[0].slice(0, 4)).toEqual([null, null, 0, null]);
+    expect((await lookUp(0, 2)).status).toBe(200);
+    expect(standIn.calls).toHaveLength(1);
+  });
+
+  test('shares the answer with another process', async () => {
+    standIn.delayMs = 100;
+    const gap = { storyId: version.sourceArticleId, lang: 'en', nativeLang: 'es', key: 'open' };
+    const elsewhere = fillGap(newsroom.db, { ask: newsroom.model.ask, checkGlossary }, gap);
+    expect((await lookUp(0, 2)).status).toBe(200);
+    await elsewhere;
+    expect(standIn.calls).toHaveLength(1);
+  });
+
+  test('defines a name, and both parts of a split verb as one word', async () => {
+    const slot = { storyId: version.sourceArticleId, lang: 'en', level: 'advanced' };
+    await newsroom.db.deleteFrom('versions').where('level', '=', 'advanced').execute();
+    const split = await publishVersion(newsroom.db, slot, { title: 'News', paragraphs: ['Then Maria gave it up.'] });
+    expect((await lookUp(0, 4, split)).body).toMatchObject({ surface: 'gave up', lemma: 'give up' });
+    expect(standIn.calls[0].task.sentences).toEqual(['Then Maria [1:gave] it [1:up].']);
+    expect((await lookUp(0, 2, split)).body.definition).toBe(definitionOf('give up', 'es'));
+    expect((await lookUp(0, 1, split)).body).toMatchObject({ pos: 'PROPN', definition: definitionOf('Maria', 'es') });
+    expect(standIn.calls).toHaveLength(2);
+  });
+
+  test('is finished and stored after the client has left', async () => {
+    const address = await newsroom.server.listen({ host: '127.0.0.1', port: 0 });
+    const { token } = await newsroom.learner('en', 'es');
+    const client = new AbortController();
+    standIn.delayMs = 200;
+    standIn.intercept = () => client.abort();
+    const options = { headers: { authorization: `Bearer ${token}` }, signal: client.signal };
+    await expect(fetch(`${address}/lookup?versionId=${version.id}&p=0&t=1`, options)).rejects.toThrow();
+    while (!(await newsroom.version('en', 'beginner', 'es')).glossary) await new Promise((go) => setTimeout(go, 50));
+    expect(standIn.calls).toHaveLength(1);
+  });
+
+  test("goes ahead of the pipeline's waiting calls", async () => {
+    const [started, mayAnswer] = [createGate(), createGate()];
+    standIn.intercept = () => (started.open(), mayAnswer.opened);
+    const running = newsroom.publish(FERRY_STORY);
+    await started.opened;
+    const lookingUp = lookUp(0, 1);
+    await new Promise((go) => setTimeout(go, 1000));
+    mayAnswer.open();
+    await Promise.all([running, lookingUp]);
+    expect(standIn.calls[1].name).toBe('glossary');
+  });
+
+  test('answers 503 and stores nothing when the model talks nonsense, and works again later', async () => {
+    standIn.intercept = () => ({ content: '{"words": "banana"}' });
+    expect(await lookUp(0, 1)).toMatchObject({ status: 503, body: { error: 'definition_unavailable' } });
+    expect((await newsroom.version('en', 'beginner', 'es')).glossary).toBeNull();
+    standIn.intercept = () => undefined;
+    expect((await lookUp(0, 1)).status).toBe(200);
+  });
+
+  test('limits the look-ups that need the model, and no others', async () => {
+    await lookUp(0, 1);
+    standIn.intercept = () => ({ status: 401, body: {} });
+    for (let count = 1; count < 30; count++) expect((await lookUp(0, 2)).status).toBe(503);
+    expect(await lookUp(0, 2)).toMatchObject({ status: 429, headers: { 'retry-after': expect.any(String) } });
+    expect((await lookUp(0, 1)).status).toBe(200);
+  });
+
+  test('names what is wrong with a request', async () => {
+    const statusOf = async (query) => (await newsroom.get(`/lookup?versionId=${version.id}&${query}`)).status;
+    for (const query of ['p=0&t=999', 'p=99&t=0']) expect(await statusOf(`${query}&native=es`)).toBe(404);
+    for (const query of ['p=-2&t=0', 'p=0&t=-1', 'p=&t=', 'p=0&t=1.5', 't=0']) {
+      expect(await statusOf(`${query}&native=es`)).toBe(400);
+    }
+    for (const native of ['', '&native=en', '&native=xx']) expect(await statusOf(`p=0&t=0${native}`)).toBe(400);
+    expect((await lookUp(0, 0, { id: 'unknown' })).status).toBe(404);
+    expect((await newsroom.request('GET', `/lookup?versionId=${version.id}&p=0&t=0`)).status).toBe(401);
+    expect(standIn.calls).toEqual([]);
+  });
+});
