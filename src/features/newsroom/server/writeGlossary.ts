@@ -7,7 +7,7 @@ import {
   usesWithoutSense,
   type StoryGlossary,
 } from '../../words/server/storyWords';
-import { isNameOrNumeral, type WordUse } from '../../words/server/wordUses';
+import { isNameOrNumeral, type WordUse } from '../../words/model/wordUses';
 import { checkGlossary } from './checks/checkGlossary';
 import { runTask } from './modelTask';
 import type { Run } from './run';

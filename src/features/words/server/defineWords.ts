@@ -2,7 +2,7 @@ import type { Ask } from '../../../shared/server/languageModel/backend';
 import { askPrompt, type Feedback, type Rejection } from '../../../shared/server/languageModel/prompt';
 import type { Sense } from '../../articles/model/version';
 import { glossaryPrompt, numberUses, type AnsweredWord, type GlossaryLanguages, type Word } from './glossaryPrompt';
-import type { WordUse } from './wordUses';
+import type { WordUse } from '../model/wordUses';
 
 export const ATTEMPTS_A_WORD = 3;
 

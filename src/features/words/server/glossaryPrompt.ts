@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGE_FACTS, type Lang } from '../../../shared/model/languages';
 import { lineSchema, type Prompt } from '../../../shared/server/languageModel/prompt';
-import type { WordUse } from './wordUses';
+import type { WordUse } from '../model/wordUses';
 
 /** A lemma with every use of it that needs a meaning. */
 export interface Word {

@@ -11,7 +11,7 @@ import { requireVersion } from '../../articles/server/versions';
 import { wordLookupSchema } from '../model/wordLookup';
 import type { Gap } from './fillGap';
 import { loadGlossary, senseAt } from './glossaries';
-import { wordUseAt } from './wordUses';
+import { wordUseAt } from '../model/wordUses';
 
 /** For one learner. Only look-ups that need the model count. */
 const LIMITS = [

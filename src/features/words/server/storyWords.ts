@@ -5,7 +5,7 @@ import { changeContent } from '../../articles/server/contentRevision';
 import { loadStoryVersions } from '../../articles/server/versions';
 import { addSenses, loadGlossary, senseAt } from './glossaries';
 import type { GlossaryLanguages, Word } from './glossaryPrompt';
-import { wordUses, type WordUse } from './wordUses';
+import { wordUses, type WordUse } from '../model/wordUses';
 
 /** The glossaries of a story's levels for one language pair, which are made together. */
 export interface StoryGlossary extends GlossaryLanguages {
