@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { convert, pinyin } from 'pinyin-pro';
-import { isTransliteration, STANDS_ALONE } from '../../src/features/language/server/zh/characters';
+import { isTransliteration, looksLikeName, STANDS_ALONE } from '../../src/features/language/server/zh/characters';
 import { fetchSource, writeAsset, writeWordTable } from './assetFiles.mts';
 import { readWordfreq } from './wordfreq.mts';
 
@@ -87,7 +87,10 @@ function isNameAndNoun(word: string, options: Sense[]): boolean {
 function isWord(word: string, tag: string): boolean {
   if (senses.has(word) || !HAN_WORD.test(word)) return false;
   if (word.length === 2) return ![...word].some((character) => STANDS_ALONE.has(character)) && !/^[mqr]/.test(tag);
-  return /^n[rs]/.test(tag) && (isTransliteration(word) || (word.length === 3 && zipfs.has(word) && tag === 'nr'));
+  return (
+    /^n[rs]/.test(tag) &&
+    (isTransliteration(word) || (tag === 'nr' && looksLikeName(word) && (zipfs.get(word) ?? 0) > 2))
+  );
 }
 
 const rows = [

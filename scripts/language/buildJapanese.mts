@@ -49,6 +49,8 @@ const entries = readdirSync(ipadic)
   })
   // Digits and Latin letters are never looked up: the text has them half-width.
   .filter(({ surface }) => !/[０-９Ａ-Ｚａ-ｚ\s]/.test(surface))
+  // Without the phrase により, the adverb would be taken for its verb.
+  .filter(({ surface, pos }) => !(surface === 'より' && pos === '副詞'))
   .filter(({ surface, pos }) => !(/^(助詞|連体詞|接続詞)$/.test(pos ?? '') && TRANSPARENT_PHRASE.test(surface)));
 
 const godanVerbs = new Set(entries.filter(({ conjugation }) => conjugation.startsWith('五段')).map(({ base }) => base));

@@ -3,7 +3,7 @@ import type { Span, Token } from '../../../shared/model/tokens';
 import type { Analyser, ParagraphAnalysis } from './analyser';
 import { cleanText } from './cleanText';
 import type { Language } from './language';
-import { levelMeter } from './levelMeter';
+import { difficultyOf } from './levelMeter';
 import { scanWords } from './scanWords';
 import { sentenceSplitter } from './sentences';
 
@@ -41,7 +41,7 @@ export function createAnalyser(lang: Lang, language: Language): Analyser {
 
   return {
     analyse,
-    difficulty: levelMeter(lang),
+    difficulty: (paragraphs) => difficultyOf(lang, paragraphs),
     knows: (surface, token) => language.knows(cleanText(surface).text, token),
   };
 }

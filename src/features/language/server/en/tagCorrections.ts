@@ -68,7 +68,8 @@ function nameOrWord(lexicon: Lexicon, place: Place): Pos {
   const isFamiliar = usesAs(lexicon, place, pos) >= FAMILIAR_USES;
   if (place.opensSentence && !isCapitalised(after)) {
     if (/^said$|^says$|^told$/.test(after?.lower ?? '') && !isPlural && (isAlsoName || !isFamiliar)) return 'PROPN';
-    return isFamiliar || (isPlural && !isAlsoName) ? pos : 'PROPN';
+    const isRareNoun = !isAlsoName && (isPlural || /^(?:is|are)$/.test(after?.lower ?? '') || pos !== 'NOUN');
+    return isFamiliar || isRareNoun ? pos : 'PROPN';
   }
   let first = place;
   while (first.before && isCapitalised(first.before) && !isArticle(first.before)) first = first.before;
@@ -113,9 +114,11 @@ function participle(lexicon: Lexicon, place: Place): Pos {
     if (pos === 'NOUN' && (before?.pos === 'ADP' || before?.pos === 'SCONJ') && after && isNoun < FAMILIAR_USES)
       return 'VERB';
     if (pos === 'VERB' && isArticle(before) && !isNominal(after) && isNoun >= 0) return 'NOUN';
+    if (pos === 'NOUN' && /^(?:start|begin|began|begun|stop|keep|kept|continue|avoid)/.test(before?.lower ?? ''))
+      return 'VERB';
     return pos;
   }
-  if (HAVE.has(governor?.lower ?? '') && !isNominal(after)) return 'VERB';
+  if ((HAVE.has(governor?.lower ?? '') && !isNominal(after)) || after?.lower === 'by') return 'VERB';
   if (LINKING.has(before?.lower ?? '') && usesAs(lexicon, place, 'ADJ') >= 0 && !opensObject(after)) return 'ADJ';
   if (pos === 'NOUN') return usesAs(lexicon, place, 'NOUN') < 0 ? 'VERB' : pos;
   if (pos !== 'ADJ') return pos;
@@ -130,9 +133,15 @@ function nounOrVerb(lexicon: Lexicon, place: Place): Pos {
   const asVerb = usesAs(lexicon, place, 'VERB');
   if (pos === 'VERB') {
     const followsNounMarker =
-      isArticle(before) || (before?.pos === 'ADP' && before.lower !== 'to') || before?.isPossessive;
+      isArticle(before) ||
+      (before?.pos === 'ADP' && before.lower !== 'to') ||
+      (before?.pos === 'ADJ' && before.before !== undefined && lower.length > 3 && asNoun > asVerb) ||
+      before?.isPossessive;
+    const followsVerb = lower.endsWith('s') && (before?.pos === 'VERB' || BE.has(before?.lower ?? ''));
     return asNoun >= 0 &&
-      (followsNounMarker || (asNoun > 30 * (asVerb + 1) && !opensObject(after) && before?.lower !== 'to'))
+      (followsNounMarker ||
+        followsVerb ||
+        (asNoun > 30 * (asVerb + 1) && !opensObject(after) && before?.lower !== 'to'))
       ? 'NOUN'
       : pos;
   }
@@ -147,7 +156,23 @@ function nounOrVerb(lexicon: Lexicon, place: Place): Pos {
     before?.pos !== 'DET' &&
     before?.pos !== 'VERB' &&
     asVerb * 3 >= asNoun;
-  return followsModal || SUBJECTS.has(governor?.lower ?? '') || hasObject ? 'VERB' : pos;
+  const isInfinitive = before?.lower === 'to' && !lower.endsWith('s') && asVerb > asNoun;
+  // "The ticket grants access": a singular noun, then a word in -s with something to act on.
+  const agreesWithSubject =
+    before?.pos === 'NOUN' &&
+    !before.lower.endsWith('s') &&
+    lower.endsWith('s') &&
+    (isNominal(after) || after?.pos === 'NUM' || (after?.lower === 'that' && asVerb > asNoun));
+  const isPast =
+    lexicon.find(lower, 'VERB')?.lemma !== lower &&
+    !lower.endsWith('s') &&
+    asVerb > asNoun &&
+    /^(?:NOUN|PROPN|PRON)$/.test(before?.pos ?? '') &&
+    after !== undefined &&
+    after.pos !== 'AUX';
+  return isInfinitive || agreesWithSubject || isPast || followsModal || SUBJECTS.has(governor?.lower ?? '') || hasObject
+    ? 'VERB'
+    : pos;
 }
 
 function corrected(lexicon: Lexicon, place: Place): Pos {
@@ -156,6 +181,8 @@ function corrected(lexicon: Lexicon, place: Place): Pos {
   if (lower === 'there')
     return after?.pos === 'AUX' || BE.has(after?.lower ?? '') || /^there'/i.test(place.written) ? 'PRON' : 'ADV';
   if (APPROXIMATING.has(lower) && after?.pos === 'NUM' && !/^(?:19|20)\d\d$/.test(after.lower)) return 'ADV';
+  if (/^(?:why|how|where|when)$/.test(lower)) return 'ADV';
+  if (/^(?:least|most)$/.test(lower) && before?.lower === 'at') return 'ADJ';
   if (lower === 'no' && after?.lower === 'longer') return 'ADV';
   if (place.pos === 'AUX' || (place.pos === 'VERB' && HAVE.has(lower))) return auxiliaryOrVerb(place);
   if (place.pos === 'PROPN') return nameOrWord(lexicon, place);

@@ -52,10 +52,10 @@ function continuesInflection(last: Morpheme, next: Morpheme): boolean {
   return isPast || !SEPARATE_AUXILIARIES.has(next.lemma) || (last.text === 'ん' && next.text === 'でし');
 }
 
-/** 調査 + する is one verb, and 調査できる its potential form. */
+/** 調査 + する is one verb. */
 function makesVerb(noun: Morpheme, next?: Morpheme): boolean {
   if (!next?.tag.startsWith('動詞,自立')) return false;
-  if (noun.tag.includes('サ変接続')) return /^(?:する|できる|出来る)$/.test(next.lemma);
+  if (noun.tag.includes('サ変接続')) return next.lemma === 'する';
   return next.lemma === 'する' && noun.tag.startsWith('名詞,一般') && /^\p{sc=Han}{2}$/u.test(noun.text);
 }
 
@@ -75,8 +75,13 @@ function posOf(morpheme: Morpheme, next: Morpheme | undefined): Pos {
     /^[をがの]$/.test(next.text)
   )
     return 'NOUN';
-  if (tag.startsWith('名詞,副詞可能') && !/^(?:助詞|助動詞|名詞,接尾|記号,(?!読点))/.test(next?.tag ?? '助詞'))
+  if (
+    tag.startsWith('名詞,副詞可能') &&
+    !/^(?:助詞|助動詞|名詞,(?:接尾|数|副詞可能)|記号,(?!読点))/.test(next?.tag ?? '助詞')
+  )
     return 'ADV';
+  if (tag.startsWith('名詞,サ変接続') && /^(?:できる|出来る|いたす|致す)$/.test(next?.lemma ?? '')) return 'VERB';
+  if (/^(?:また|なお|さらに)$/.test(text) && morpheme.start > 0) return 'ADV';
   if (tag.startsWith('名詞,固有名詞') && /^\p{Ll}+$/u.test(text)) return 'NOUN';
   if (tag.startsWith('連体詞') && !/^[こそあどわ我]/.test(text)) return 'ADJ';
   return POS_BY_TAG.find(([pattern]) => pattern.test(tag))?.[1] ?? 'X';
@@ -110,6 +115,21 @@ export function loadLanguage(): Language {
     return found;
   }
 
+  /** 割 + と, 兎 + も + 角. */
+  function adverbAt(morphemes: readonly Morpheme[], at: number): Unit | undefined {
+    if (!/^(?:と|も|は)$/.test(morphemes[at + 1]?.text ?? '')) return undefined;
+    for (const length of [3, 2]) {
+      const lemma = morphemes
+        .slice(at, at + length)
+        .map(({ text }) => text)
+        .join('');
+      const [reading, pos] = compounds.get(lemma)[0] ?? [];
+      if (pos === 'ADV' && at + length <= morphemes.length && !lemma.endsWith('は'))
+        return { length, lemma, pos, reading };
+    }
+    return undefined;
+  }
+
   /** 駆け + 上がる, where the dictionary has the pair. */
   function compoundVerb(first: Morpheme, second?: Morpheme): Unit | undefined {
     if (!/^動詞,自立.*連用形/.test(first.tag) || !second?.tag.startsWith('動詞')) return undefined;
@@ -119,15 +139,19 @@ export function loadLanguage(): Language {
     return { length: 2, lemma, pos, reading: `${first.reading}${second.reading}`, lemmaReading };
   }
 
+  /** JMdict has 警視庁 and スマホ, but not the names that are written in katakana. */
+  function nameOrNoun({ text, tag, reading }: Morpheme): Pos | undefined {
+    if (reading === undefined && /^[ァ-ヶ]{2}/.test(text)) return compounds.has(text) ? 'NOUN' : 'PROPN';
+    return /^名詞,固有名詞,(?:組織|一般)/.test(tag) && compounds.get(text)[0]?.[2] === '1' ? 'NOUN' : undefined;
+  }
+
   function wordAt(morphemes: readonly Morpheme[], at: number, first: Morpheme): Unit {
     const unit = compoundAt(morphemes, at) ??
+      adverbAt(morphemes, at) ??
       compoundVerb(first, morphemes[at + 1]) ?? {
         length: 1,
         lemma: first.lemma,
-        pos:
-          /^名詞,固有名詞,(?:組織|一般)/.test(first.tag) && compounds.get(first.text)[0]?.[2] === '1'
-            ? 'NOUN'
-            : posOf(first, morphemes[at + 1]),
+        pos: nameOrNoun(first) ?? posOf(first, morphemes[at + 1]),
         reading: first.reading,
         lemmaReading:
           morphemes[at - 1]?.tag.startsWith('名詞,数') && first.text in COUNTER_READINGS
@@ -136,7 +160,7 @@ export function loadLanguage(): Language {
       };
     let last = morphemes[at + unit.length - 1] ?? first;
     for (let next = morphemes[at + unit.length]; next; next = morphemes[at + unit.length]) {
-      if (makesVerb(last, next)) {
+      if (unit.length === 1 && makesVerb(last, next)) {
         Object.assign(unit, {
           lemma: `${unit.lemma}する`,
           pos: 'VERB',

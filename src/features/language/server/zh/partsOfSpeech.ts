@@ -1,7 +1,7 @@
 import type { Pos } from '../../../../shared/model/tokens';
 import type { Word } from '../language';
 import { wordSet } from '../wordSet';
-import { looksLikeName, NUMERAL } from './characters';
+import { isTransliteration, looksLikeName, NUMERAL } from './characters';
 import type { Entry } from './lexicon';
 
 export interface ChineseWord extends Word {
@@ -24,11 +24,11 @@ const FIXED_WORDS: [Pos, string][] = [
   ['ADP', '于 从 对 把 向 对于 关于 由于 因为 因 为了 除了 自 据 按照 随着 往 比'],
   [
     'VERB',
-    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 给 例如 只有 总是 无法 如同 身为',
+    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
   ],
   [
     'ADV',
-    '不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断',
+    '不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇',
   ],
   ['ADJ', '一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 相关 相同 相似'],
   [
@@ -46,12 +46,12 @@ const BY_JIEBA_TAG: Partial<Record<string, Scores>> = {
   n: [2, 0, 0, 0],
   v: [0.2, 1.5, 0, 0],
   vn: [2, 0.8, 0, 0],
-  a: [0, 0, 3.5, 0.8],
+  a: [0, 0, 3.8, 0.8],
   i: [0, 2.5, 0, 0],
   l: [0.5, 1, 0, 0],
   ad: [0, 0, 3, 3],
   an: [1.5, 0, 3, 0],
-  b: [1, 0, 2.5, 0.5],
+  b: [0.5, 0, 2.8, 1.6],
   z: [0, 0, 3, 0],
   d: [0, 0, 0.5, 3.2],
   c: [0, 0, 0, 3],
@@ -63,6 +63,8 @@ const BY_JIEBA_TAG: Partial<Record<string, Scores>> = {
   s: [4, 0, 0, 0],
 };
 const GLOSS_WEIGHTS: Scores = [1.8, 2.6, 1.2, 2.2];
+
+const VERB_BONUS = 2.5;
 
 const BEFORE_VERB = wordSet('所 被 地 来 去 以 而 并 则 却 且');
 const DEGREE = wordSet('很 最 更 非常 太 较 十分 相当 比较 极 更加 越来越 如此 特别');
@@ -81,6 +83,8 @@ const likeliest = (scores: Scores): Pos => OPEN[scores.indexOf(Math.max(...score
 function fixedPos({ text, entry }: ChineseWord): Pos | undefined {
   if (/^\d/.test(text) || NUMERAL.test(text)) return 'NUM';
   if (!entry) return /^\p{Ll}/u.test(text) ? 'X' : /^\p{sc=Han}/u.test(text) && !looksLikeName(text) ? 'NOUN' : 'PROPN';
+  if (entry.glosses === 'N' && /^(?:n|f|s|t)$/.test(entry.tag) && !isTransliteration(text) && text.length > 1)
+    return 'NOUN';
   if (entry.glosses === 'N' || (!entry.glosses && /^n[rs]/.test(entry.tag) && looksLikeName(text))) return 'PROPN';
   return FIXED.get(text) ?? (entry.tag === 'r' && !entry.glosses.includes('v') ? 'PRON' : undefined);
 }
@@ -122,7 +126,8 @@ function contextScores(word: string, before?: Neighbour, after?: Neighbour): Sco
   clue(before?.pos === 'CCONJ', 0.8, 0, 0, 0);
   clue(after?.pos === 'ADV', 1, 0, -0.5, 0.5);
   clue(nounFollows, word.length === 2 && next.length > 1 ? 0.6 : 0, 0, 0.7, -1);
-  clue(before?.pos === 'VERB' && previous.length > 1, 0.8, 0, 0, 0);
+  clue(before?.pos === 'VERB' && previous.length > 1, 1.1, 0, 0, 0);
+  clue(before?.pos === 'NOUN' && nounFollows && word.length > 1, 0.4, 0, 0, 0);
   clue(
     before?.pos === 'NOUN' && previous.length > 1 && (!after || next === '的' || after.pos === 'CCONJ'),
     0.8,
@@ -142,6 +147,7 @@ export function tagWords(words: readonly ChineseWord[]): Pos[] {
   const lexical = words.map(({ entry }) => (entry ? lexicalScores(entry) : NO_EVIDENCE));
   const tags = lexical.map((scores, at) => fixed[at] ?? likeliest(scores));
 
+  const verbMargins = words.map(() => -Infinity);
   words.forEach((word, at) => {
     if (fixed[at]) return;
     const neighbour = (index: number): Neighbour | undefined => {
@@ -154,6 +160,19 @@ export function tagWords(words: readonly ChineseWord[]): Pos[] {
       clue.forEach((score, kind) => (scores[kind] = (scores[kind] ?? 0) + score));
     }
     tags[at] = likeliest(scores);
+    if (word.entry && (word.entry.glosses.includes('v') || word.entry.tag.startsWith('v')))
+      verbMargins[at] = scores[1] - Math.max(...scores);
+  });
+
+  // A clause needs a verb: in one that has none, the word that came closest to being a verb is it.
+  let clauseStart = 0;
+  words.forEach((word, at) => {
+    if (words[at + 1]?.start === word.end) return;
+    const margins = verbMargins.slice(clauseStart, at + 1);
+    const closest = Math.max(...margins);
+    if (margins.length > 1 && closest > -VERB_BONUS && !tags.slice(clauseStart, at + 1).includes('VERB'))
+      tags[clauseStart + margins.indexOf(closest)] = 'VERB';
+    clauseStart = at + 1;
   });
   return tags;
 }
