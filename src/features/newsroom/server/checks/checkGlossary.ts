@@ -1,6 +1,6 @@
 import { LANGUAGE_FACTS, writesSpaces, type Lang } from '../../../../shared/model/languages';
 import { wordKey } from '../../../../shared/model/wordKey';
-import type { Analyser } from '../../../language/server/analyser';
+
 import { loadAnalyser } from '../../../language/server/loadAnalyser';
 import { isChatter } from './chatter';
 import { hasFullStop } from './cutOff';
@@ -11,7 +11,7 @@ import { englishLetters } from './length';
 import { loopIn } from './loops';
 import { markupIn } from './markup';
 import { mayBeName } from './names/findNames';
-import { readPart, type Part } from './passage';
+import { readPart, type Part, type Reader } from './passage';
 import { OWN_LETTER, wrongScript } from './script';
 
 export interface GlossaryEntry {
@@ -26,11 +26,6 @@ export interface GlossaryToCheck {
   lang: Lang;
   nativeLang: Lang;
   entries: readonly GlossaryEntry[];
-}
-
-interface Side {
-  lang: Lang;
-  analyser: Analyser;
 }
 
 const LONGEST_DEFINITION_LETTERS = 110;
@@ -49,7 +44,7 @@ function debrisIn(part: Part, lang: Lang, reference: string): string | null {
   return isChatter(part.text, lang) ? 'has a remark of your own' : null;
 }
 
-async function definitionProblem(entry: GlossaryEntry, study: Side, native: Side): Promise<string | null> {
+async function definitionProblem(entry: GlossaryEntry, study: Reader, native: Reader): Promise<string | null> {
   const part = readPart(native.analyser, 'The definition', entry.definition.trim());
   if (part.words.length === 0 || PLACEHOLDER.test(part.text)) return 'is missing';
   if (englishLetters(part.text, native.lang) > LONGEST_DEFINITION_LETTERS) return 'is too long: a few words are enough';
@@ -80,7 +75,7 @@ function usesWord({ text, words }: Part, { lemma, surface }: GlossaryEntry, lang
   return [lemma, surface].some((form) => key(form).split(' ').every(isUsed));
 }
 
-async function exampleProblem(entry: GlossaryEntry, study: Side): Promise<string | null> {
+async function exampleProblem(entry: GlossaryEntry, study: Reader): Promise<string | null> {
   const { lang, analyser } = study;
   const part = readPart(analyser, 'The example', entry.example.trim());
   if (part.words.length < FEWEST_EXAMPLE_WORDS || !hasFullStop(part.text)) return 'is not a whole sentence';

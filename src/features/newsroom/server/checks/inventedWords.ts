@@ -1,25 +1,29 @@
-import { LANGUAGE_FACTS } from '../../../../shared/model/languages';
+import { LANGUAGE_FACTS, writesSpaces } from '../../../../shared/model/languages';
+import { loadFrequency } from '../../../language/server/frequency';
 import { quote, type Fault } from './fault';
 import { mayBeName } from './names/findNames';
 import type { GivenNames } from './names/givenNames';
-import type { Draft, Part, Passage, Word } from './passage';
+import { textOf, type Draft, type Part, type Reader, type Word } from './passage';
 import { OWN_LETTER } from './script';
 
 /** Any word list lacks a real word now and then, but seldom this many so close together. */
 const RUN_WORDS = 3;
 const WINDOW_WORDS = 5;
 
-/** Words close together that the language does not have, or undefined. `isGiven` excuses the source's own. */
-export function inventedRun(
-  { words }: Part,
-  { lang, analyser }: Pick<Passage, 'lang' | 'analyser'>,
-  isGiven: (word: Word) => boolean,
-): Word[] | undefined {
+/** Surprise is 9 less a word's Zipf frequency: the number of zeros in its odds. These are for each character. */
+const USUAL_SURPRISE = { han: 2.8, kana: 1.9 };
+const UNKNOWN_SURPRISE = { han: 4.2, kana: 3 };
+const MOST_SURPRISE = 6.5;
+const MOST_EXCESS = { zh: 6, ja: 7.5 };
+
+function unknownRun({ words }: Part, { lang, analyser }: Reader, isGiven: (word: Word) => boolean): Word[] | undefined {
+  const zipf = loadFrequency(lang);
   const invented = words.map(
     (word) =>
       OWN_LETTER[lang].test(word.surface) &&
       !/\p{N}/u.test(word.surface) &&
       !analyser.knows(word.surface, word) &&
+      zipf(word.surface) === 0 &&
       !isGiven(word),
   );
   return words
@@ -27,15 +31,50 @@ export function inventedRun(
     .find((run) => run.length >= RUN_WORDS);
 }
 
+/** How much more surprising a word is than real text of its length. */
+function excessSurprise(word: Word, { lang, analyser }: Reader): number {
+  const zipf = loadFrequency(lang);
+  const han = word.surface.match(/\p{sc=Han}/gu)?.length ?? 0;
+  const kana = word.surface.length - han;
+  // Any two or three kana can be read as a form of some common verb.
+  const frequency = Math.max(zipf(word.surface), han === 0 && kana <= 3 ? 0 : zipf(word.lemma));
+  const surprise = analyser.knows(word.surface, word)
+    ? Math.min(MOST_SURPRISE, 9 - frequency)
+    : han * UNKNOWN_SURPRISE.han + kana * UNKNOWN_SURPRISE.kana;
+  return surprise - han * USUAL_SURPRISE.han - kana * USUAL_SURPRISE.kana;
+}
+
+/** Without spaces, nonsense still splits into real words, but into a long stretch of short and unlikely ones. */
+function unlikelyRun({ words }: Part, reader: Reader): Word[] | undefined {
+  let run: Word[] = [];
+  let excess = 0;
+  for (const word of words) {
+    const isName =
+      word.surface.length > 1 && mayBeName(word, reader.lang) && (word.pos === 'PROPN' || reader.lang === 'zh');
+    const isJudged = !isName && word.pos !== 'NUM' && /^[\p{sc=Han}\p{sc=Hiragana}]+$/u.test(word.surface);
+    if (!isJudged || excess <= 0 || run.at(-1)?.end !== word.start) [run, excess] = [[], 0];
+    if (!isJudged) continue;
+    run.push(word);
+    excess += excessSurprise(word, reader);
+    if (excess > (reader.lang === 'zh' ? MOST_EXCESS.zh : MOST_EXCESS.ja)) return run;
+  }
+  return undefined;
+}
+
+/** A stretch of words that the language does not have, or undefined. `isGiven` excuses the source's own. */
+export function inventedRun(part: Part, reader: Reader, isGiven: (word: Word) => boolean): string | undefined {
+  const run = unknownRun(part, reader, isGiven) ?? (writesSpaces(reader.lang) ? undefined : unlikelyRun(part, reader));
+  return run && textOf(part, run);
+}
+
 export function checkInventedWords({ text }: Draft, given: GivenNames): Fault[] {
   return text.parts.flatMap((part) => {
     const run = inventedRun(part, text, (word) => mayBeName(word, text.lang) && given.has(word, part));
     if (!run) return [];
-    const words = run.map(({ surface }) => quote(surface)).join(', ');
     const name = LANGUAGE_FACTS[text.lang].englishName;
     return {
       kind: 'invented-words',
-      reason: `${part.label} has ${words}, which are not ${name} words. Use real, common words.`,
+      reason: `${part.label} has ${quote(run)}, which is not real ${name}. Use real, common words.`,
     };
   });
 }

@@ -29,10 +29,13 @@ export interface Part extends Sentence {
   sentences: Sentence[];
 }
 
-/** A text with its words and sentences, as every check reads it. */
-export interface Passage {
+export interface Reader {
   lang: Lang;
   analyser: Analyser;
+}
+
+/** A text with its words and sentences, as every check reads it. */
+export interface Passage extends Reader {
   headline: Part;
   paragraphs: Part[];
   /** The headline, then the paragraphs. */

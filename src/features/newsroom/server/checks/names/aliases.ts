@@ -5,7 +5,7 @@
 // prettier-ignore
 export const ALIASES: Record<string, string> = {
   US: 'US|U.S.|USA|America|American|EE. UU.|EEUU|EUA|estadounidense|américain|Amerika|США|Америка|Штаты|米国|米|アメリカ|美|北美|北米|अमेरिका|अमरीका|अमेरिकी|أمريكا|أميركا|الأمريكية',
-  GB: 'UK|U.K.|Britain|British|Briton|England|English|Gran Bretaña|británico|Inglaterra|Grande-Bretagne|britannique|Angleterre|Großbritannien|britisch|Briten|Grã-Bretanha|Британия|Англия|英国|英|英镑|英超|英格兰|イングランド|ब्रिटेन|ब्रिटिश|इंग्लैंड|यूके|بريطانيا|إنجلترا',
+  GB: 'UK|U.K.|Britain|British|Briton|England|English|Gran Bretaña|británico|Inglaterra|Grande-Bretagne|britannique|Angleterre|Großbritannien|britisch|Briten|Grã-Bretanha|Британия|Англия|英国|英|BST|英镑|英超|英格兰|イングランド|ब्रिटेन|ब्रिटिश|इंग्लैंड|यूके|بريطانيا|إنجلترا',
   NL: 'Holland|Holanda|Hollande|Голландия|हॉलैंड',
   KP: 'Pyongyang|DPRK|Korean|КНДР|平壤|平壌|北韩|朝鮮|Nordkorea',
   KR: 'Korea|Corea|Corée|Coreia|Корея|कोरिया|كوريا|Seoul|首尔',

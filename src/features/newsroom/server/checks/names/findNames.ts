@@ -2,7 +2,7 @@ import anyAscii from 'any-ascii';
 import type { Lang } from '../../../../../shared/model/languages';
 import { loadFrequency } from '../../../../language/server/frequency';
 import { readCalendar } from '../numbers/calendar';
-import { isCapitalised, type Part, type Passage, type Word } from '../passage';
+import { isCapitalised, type Part, type Reader, type Word } from '../passage';
 import { OWN_LETTER, writesLatin } from '../script';
 
 /** The characters that Chinese keeps for the sounds of foreign names. */
@@ -18,7 +18,9 @@ const EVERYDAY_ACRONYM =
 /** A name is about as frequent abroad as at home; an ordinary word is at least thirty times rarer there. */
 const NAME_ZIPF_GAP = 1.5;
 const EVERYDAY_NAME_ZIPF_GAP = 0.9;
-const FREQUENT_ZIPF = 4.5;
+const EXONYM_ZIPF = 3.5;
+const LOANWORD_ZIPF = 4;
+const LONGEST_NAME_LETTERS = 14;
 const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
   en: ['es', 'de', 'fr'],
   es: ['en', 'de'],
@@ -26,8 +28,6 @@ const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
   pt: ['en', 'de'],
   de: ['en', 'fr'],
 };
-
-type Reader = Pick<Passage, 'lang' | 'analyser'>;
 
 export const isAcronym = ({ surface }: Word): boolean => ACRONYM.test(surface);
 
@@ -63,14 +63,15 @@ function isCapitalisedName(word: Word, reader: Reader, isTranslation: boolean): 
   const gap = zipfGap(spelling, lang);
   if (isOrdinary) return gap < EVERYDAY_NAME_ZIPF_GAP && lang === 'en' && !word.opens;
   // A name that only this language has (Londres) is the translation of another.
-  return gap < NAME_ZIPF_GAP || !isTranslation || loadFrequency(lang)(spelling) < FREQUENT_ZIPF - 1;
+  return gap < NAME_ZIPF_GAP || !isTranslation || loadFrequency(lang)(spelling) < EXONYM_ZIPF;
 }
 
 function isLoanwords(katakana: string): boolean {
   const zipf = loadFrequency('ja');
   const cuts = Array.from({ length: Math.max(0, katakana.length - 4) }, (_, at) => at + 3);
   return cuts.some(
-    (at) => zipf(katakana.slice(0, at)) > 0 && (zipf(katakana.slice(at)) > 0 || isLoanwords(katakana.slice(at))),
+    (at) =>
+      zipf(katakana.slice(at)) >= LOANWORD_ZIPF || (zipf(katakana.slice(0, at)) > 0 && zipf(katakana.slice(at)) > 0),
   );
 }
 
@@ -83,7 +84,7 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
   if (isCapitalised(word)) return isCapitalisedName(word, reader, isTranslation);
   if (/\p{Ll}/u.test(surface)) return false;
   const isKnown = analyser.knows(surface, word);
-  if (lang === 'hi' || lang === 'ar') return pos === 'PROPN';
+  if (lang === 'hi' || lang === 'ar') return pos === 'PROPN' && surface.length <= LONGEST_NAME_LETTERS;
   if (KATAKANA.test(surface)) return pos === 'PROPN' || (!isKnown && !isLoanwords(surface));
   const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
   if (lang === 'zh' && SOUND_CHARACTERS.test(surface)) return pos === 'PROPN' || !isKnown || isBesideDot;

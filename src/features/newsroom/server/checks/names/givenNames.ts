@@ -20,7 +20,7 @@ const LONGEST_JOIN_WORDS = 4;
  * How far a name's sound may be from a given one. The fewer names it could be by chance, the further: any word of
  * the source, any of its names, a name in the same paragraph, or one there that nothing else in the text stands for.
  */
-const REACH = { word: 0.12, name: 0.25, nearby: 0.36, spare: 0.56 };
+const REACH = { word: 0.12, name: 0.22, nearby: 0.34, spare: 0.52 };
 /** Between two spellings in one script a name moves less. */
 const SAME_SCRIPT_SHARE = 0.7;
 
@@ -120,9 +120,9 @@ function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): Gi
     const counterpart = isAligned ? reference.parts[text.parts.indexOf(part)] : undefined;
     if (!counterpart) return false;
     if (isNear(sounds, nameSounds(counterpart, reference.lang), REACH.nearby * share)) return true;
-    // Japanese spells borrowed words as it does names.
-    if (text.lang === 'ja' && isNear(sounds, joinedSounds(counterpart.words, reference.lang), REACH.nearby))
-      return true;
+    // These scripts spell a borrowed word as they do a name.
+    const mayBeBorrowed = ['ja', 'hi', 'ar'].includes(text.lang) && !isSameScript;
+    if (mayBeBorrowed && isNear(own, joinedSounds(counterpart.words, reference.lang), REACH.name)) return true;
     const ours = nameSounds(part, text.lang).filter((sound) => !sounds.includes(sound));
     const isSpare = (other: Word) =>
       mayBeName(other, reference.lang) && !isNear(soundsOf(other, reference.lang), ours, REACH.name);

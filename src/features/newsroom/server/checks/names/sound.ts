@@ -12,12 +12,13 @@ const BY_SCRIPT: [RegExp, Respelling[]][] = [
     [/c(?=[eiy])|t?z/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng\b/g, 'n'],
   ]],
   [/\p{sc=Han}/u, [[/ng/g, 'n'], [/ch|q/g, 'C'], [/zh/g, 'j'], [/sh|x/g, 'X'], [/[cz]/g, 's'], [/y/g, 'i']]],
+  [/[\p{sc=Katakana}\p{sc=Hiragana}]/u, [[/sh(?:iy)?/g, 'X'], [/ch(?:iy)?/g, 'C'], [/jiy/g, 'j'], [/ts|z/g, 's'], [/i?y/g, 'i']]],
   [/\p{sc=Devanagari}/u, [[/ph/g, 'f'], [/([kgdbtjc])h/g, '$1'], [/y/g, 'i'], [/z/g, 's']]],
   [/./u, [[/sh(?:ch)?/g, 'X'], [/t?ch/g, 'C'], [/d?zh/g, 'j'], [/kh/g, 'h'], [/([tdg])h/g, '$1'], [/t[sz]|z/g, 's'], [/q/g, 'k'], [/y/g, 'i']]],
 ];
 
 function respell(word: string): string {
-  const latin = anyAscii(word)
+  const latin = anyAscii(word.replace(/[ッっ]/g, '').replace(/ヴ(?=[ァィェォ])/g, 'v'))
     .toLowerCase()
     .replace(/[^a-z]/g, '');
   const respellings = BY_SCRIPT.find(([script]) => script.test(word))?.[1] ?? [];
