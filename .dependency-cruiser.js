@@ -1,5 +1,14 @@
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
-const runtime = (name) => `^src/(.+/)?${name}/`;
+const runtime = (name) => `^src/.*/${name}/`;
+
+// A feature imports only those before it, so features cannot form a cycle. One that is not listed imports none.
+const FEATURES = 'language account articles audio deck review words reader progress sync newsroom backup'.split(' ');
+const importsOnly = (feature, earlier) =>
+  forbid(
+    'feature-out-of-order',
+    { path: `^src/features/(${feature})/` },
+    { path: '^src/features/', pathNot: `^src/features/(${['$1', ...earlier].join('|')})/` },
+  );
 
 module.exports = {
   forbidden: [
@@ -31,10 +40,8 @@ module.exports = {
     forbid('feature-imports-config', { path: '^src/features/' }, { path: '^src/config/' }),
     forbid('source-imports-tests', { path: '^src/' }, { path: '^(test|e2e|bench|scripts)/' }),
     forbid('files-form-a-cycle', { path: '^src/' }, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
-    {
-      ...forbid('features-form-a-cycle', { path: '^src/features/[^/]+$' }, { circular: true }),
-      scope: 'folder',
-    },
+    ...FEATURES.map((feature, index) => importsOnly(feature, FEATURES.slice(0, index))),
+    importsOnly(`(?!(?:${FEATURES.join('|')})/)[^/]+`, []),
     forbid(
       'outside-the-layout',
       { path: '^src/', pathNot: '^src/(features/[^/]+|shared|config)/(model|app|server)/' },
