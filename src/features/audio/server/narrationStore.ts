@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
+import { DAY_MS } from '../../../shared/model/time';
 import type { Db } from '../../../shared/server/database/schema';
 import type { Timing } from '../../articles/model/version';
 import type { Narration } from './narration';
@@ -39,7 +40,7 @@ export async function loadAudio(db: Db, versionId: string): Promise<VersionAudio
 
 /** Returns how many were removed. */
 export async function pruneNarrations(db: Db, now: Date): Promise<number> {
-  const oldestKeptMs = now.getTime() - NARRATION_KEEP_DAYS * 86_400_000;
+  const oldestKeptMs = now.getTime() - NARRATION_KEEP_DAYS * DAY_MS;
   const { numDeletedRows } = await db
     .deleteFrom('narrations')
     .where('createdAtMs', '<', oldestKeptMs)

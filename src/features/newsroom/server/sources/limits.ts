@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../../../shared/model/time';
+
 /** For any one reply or file, after decompression. */
 export const MAX_BYTES = 5_000_000;
 /** For one address, redirects and body included. */
@@ -18,4 +20,4 @@ export const MAX_TITLE_CHARS = 300;
 export const TOO_LARGE = `larger than the limit of ${MAX_BYTES / 1_000_000} MB`;
 
 export const isStale = (publishedAt: Date | null, now: Date): boolean =>
-  publishedAt !== null && now.getTime() - publishedAt.getTime() > MAX_AGE_DAYS * 86_400_000;
+  publishedAt !== null && now.getTime() - publishedAt.getTime() > MAX_AGE_DAYS * DAY_MS;
