@@ -72,6 +72,28 @@ test('backs off up to a minute while it fails, and tries at once when asked', as
   expect([status.failed, jest.getTimerCount()]).toEqual([false, 0]);
 });
 
+test('asks for smaller pages after a failure, and larger ones while they come quickly', async () => {
+  send.mockRejectedValueOnce(new Error('timed out'));
+  const readEvents = Array.from({ length: 333 }, (_, index) => ({
+    id: `${index}`,
+    versionId: 'v',
+    storyId: 's',
+    finishedAt: '',
+    day: '',
+  }));
+  send.mockResolvedValueOnce(emptyReply({ readEvents, hasMore: true, remaining: 1 }));
+  await engine.syncNow();
+  await pass(1000);
+  expect(send.mock.calls.map(([request]) => request.limit)).toEqual([1000, 1000, 333, 999]);
+});
+
+test('does not set the clock by a reply that waited in a suspended app', async () => {
+  const reply = emptyReply();
+  send.mockImplementationOnce(async () => (jest.setSystemTime(Date.now() + 3_600_000), reply));
+  await engine.syncNow();
+  expect(db.nowMs()).toBe(Date.now());
+});
+
 test('runs one sync at a time', async () => {
   const release = holdNextReply();
   const first = engine.syncNow();

@@ -4,6 +4,7 @@ import type { LocalDatabase, Reader, Transaction } from '../../../shared/app/dat
 import { languagesClash, newProfile, profileChangeSchema, type Profile, type ProfileChange } from '../model/profile';
 
 export const SETTINGS = profileChangeSchema.keyof().options;
+const LANGUAGE_PAIR = ['studyLang', 'nativeLang'] as const;
 
 export const loadProfile = async (reader: Reader): Promise<Profile> => ({
   ...newProfile(reader.userId),
@@ -26,7 +27,8 @@ export const changeProfile = (db: LocalDatabase, input: ProfileChange): Promise<
     if (languagesClash(profile)) throw new Error('The study language and the native language must differ.');
     await storeProfile(transaction, profile);
     // The languages travel as a pair: merged one by one with another device's, they could end up the same.
-    const pair = changed.includes('studyLang') || changed.includes('nativeLang') ? ['studyLang', 'nativeLang'] : [];
+    const paired = LANGUAGE_PAIR.some((setting) => changed.includes(setting));
+    const pair = LANGUAGE_PAIR.filter((setting) => paired && profile[setting] !== null);
     await enqueue(transaction, 'setting', [...new Set([...changed, ...pair])]);
     return profile;
   });

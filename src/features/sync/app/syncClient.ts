@@ -1,8 +1,9 @@
 import type { LocalDatabase } from '../../../shared/app/database/types';
 import type { SyncStatus } from '../../../shared/app/syncStatusSlice';
 import { toIsoTime } from '../../../shared/model/time';
-import { MAX_PAGE_ROWS, replyEnvelopeSchema, type SyncReply, type SyncRequest } from '../model/protocol';
+import { replyEnvelopeSchema, type SyncReply, type SyncRequest } from '../model/protocol';
 import { applyReply, loadBookmark } from './applyReply';
+import { createPace } from './pace';
 import { EMPTY_BATCH, loadBatch, loadWaiting, type Batch } from './waitingChanges';
 
 export interface SyncNeeds {
@@ -12,52 +13,38 @@ export interface SyncNeeds {
   onStatus(change: Partial<SyncStatus>): void;
 }
 
-const MIN_PAGE_ROWS = 100;
-const FIRST_PAGE_ROWS = 1000;
-const PAGE_GROWTH = 3;
-const QUICK_REPLY_MS = 1500;
+/** A reply that took longer may have waited in a suspended app, and no longer tells the time. */
+const FRESH_REPLY_MS = 10_000;
 
-/** Sizes pages to the connection, so that a slow one still ends each request before the time-out. */
-function paced(send: SyncNeeds['send']): { rows(): number; send: SyncNeeds['send'] } {
-  let rows = FIRST_PAGE_ROWS;
-  return {
-    rows: () => rows,
-    async send(request) {
-      const startedMs = Date.now();
-      try {
-        const reply = await send(request);
-        if (reply.hasMore && Date.now() - startedMs < QUICK_REPLY_MS)
-          rows = Math.min(rows * PAGE_GROWTH, MAX_PAGE_ROWS);
-        return reply;
-      } catch (error) {
-        rows = Math.max(Math.floor(rows / PAGE_GROWTH), MIN_PAGE_ROWS);
-        throw error;
-      }
-    },
-  };
-}
+const rowsIn = (reply: SyncReply): number => reply.cards.length + reply.reviewLogs.length + reply.readEvents.length;
 
 /**
  * Gives a function that exchanges pages until neither side has more, and resolves to the number of refused changes.
  * Run one at a time.
  */
 export function createSyncClient({ db, send, onStatus }: SyncNeeds): () => Promise<number> {
-  const link = paced(send);
+  const pace = createPace();
   // Kept over a failure, so that the progress goes on from where it stood.
   let receivedRows = 0;
 
   async function exchange(batch: Batch, since: string | null): Promise<{ batch: Batch; reply: SyncReply }> {
-    const reply = await link.send({ ...batch.changes, since, limit: link.rows() });
+    const startedMs = Date.now();
+    const reply = await send({ ...batch.changes, since, limit: pace.rows() }).catch((error: unknown) => {
+      pace.failed();
+      throw error;
+    });
+    const tookMs = Date.now() - startedMs;
     // A captive portal's page, or another learner's reply, must not pass for an acknowledgement.
-    if (replyEnvelopeSchema.parse(reply).profile.userId !== db.userId)
-      throw new Error('The reply is for another learner.');
-    await db.correctClock(Date.parse(reply.serverTime));
+    const { profile, serverTime } = replyEnvelopeSchema.parse(reply);
+    if (profile.userId !== db.userId) throw new Error('The reply is for another learner.');
+    pace.carried(batch.entries.length + rowsIn(reply), tookMs);
+    if (tookMs < FRESH_REPLY_MS) await db.correctClock(Date.parse(serverTime));
     return { batch, reply };
   }
 
-  function progressAfter({ cards, reviewLogs, readEvents, hasMore, remaining }: SyncReply): number | null {
-    receivedRows = hasMore ? receivedRows + cards.length + reviewLogs.length + readEvents.length : 0;
-    return hasMore ? receivedRows / (receivedRows + remaining) : null;
+  function progressAfter(reply: SyncReply): number | null {
+    receivedRows = reply.hasMore ? receivedRows + rowsIn(reply) : 0;
+    return reply.hasMore ? receivedRows / (receivedRows + reply.remaining) : null;
   }
 
   return async () => {
@@ -65,7 +52,7 @@ export function createSyncClient({ db, send, onStatus }: SyncNeeds): () => Promi
     let mayHaveMoreToSend = true;
     let nextPage: ReturnType<typeof exchange> | undefined;
     for (;;) {
-      const { batch, reply } = await (nextPage ?? exchange(await loadBatch(db, link.rows()), bookmark.since));
+      const { batch, reply } = await (nextPage ?? exchange(await loadBatch(db, pace.rows()), bookmark.since));
       const { since, hasMore } = reply;
       // With nothing to send, the next page travels while this one is stored. Its failure is met above.
       nextPage = hasMore && !mayHaveMoreToSend ? exchange(EMPTY_BATCH, since) : undefined;

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import type { Db } from '../../../shared/server/database/schema';
 import type { Routes } from '../../../shared/server/routes';
 import { MAX_BODY_BYTES, syncReplySchema, syncRequestSchema } from '../model/protocol';
@@ -24,7 +25,7 @@ export function syncRoutes({ db, onLanguagesChosen }: SyncNeeds): Routes {
       const { json, languagesChosen } = await exchangeChanges(db, request.userId, request.body);
       if (languagesChosen) onLanguagesChosen?.();
       const zipped =
-        json.length >= COMPRESS_FROM_CHARACTERS && /\bgzip\b/.test(request.headers['accept-encoding'] ?? '');
+        json.length >= COMPRESS_FROM_CHARACTERS && negotiate(request.headers['accept-encoding'] ?? '', ['gzip']);
       const body = zipped ? await compress(json, { level: constants.Z_BEST_SPEED }) : json;
       if (zipped) reply.header('content-encoding', 'gzip');
       // Fastify sends text and bytes as they are; the schema only documents them.
