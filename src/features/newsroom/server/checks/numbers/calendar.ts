@@ -24,7 +24,7 @@ function namesOf(lang: Lang): { pattern: RegExp; name: Omit<CalendarName, 'text'
         '.',
         '',
       );
-      return { pattern: patternOf(word, lang), name: { unit, value: at + 1, isStated: width === 'long' } };
+      return { pattern: patternOf(word, unit, lang), name: { unit, value: at + 1, isStated: width === 'long' } };
     });
   return [LANGUAGE_FACTS[lang].locale, ...(OTHER_LOCALES[lang] ?? [])].flatMap((locale) => [
     ...entries('weekday', 7, locale, 'long'),
@@ -33,7 +33,7 @@ function namesOf(lang: Lang): { pattern: RegExp; name: Omit<CalendarName, 'text'
   ]);
 }
 
-function patternOf(word: string, lang: Lang): RegExp {
+function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): RegExp {
   const forms: Partial<Record<Lang, string>> = {
     en: `${word.replace(/^sep$/, 'sept?')}s?`,
     de: `${word}(?:s|abend|morgen|nacht|(?:vor|nach)?mittag)?`,
@@ -43,7 +43,7 @@ function patternOf(word: string, lang: Lang): RegExp {
     ja: word.replace(/日$/, ''),
     ar: `[وبل]?${word}`,
   };
-  const form = forms[lang] ?? `${word}s?`;
+  const form = forms[lang] ?? `${word}${unit === 'weekday' ? 's?' : ''}`;
   return new RegExp(writesSpaces(lang) ? `(?<![\\p{L}\\p{M}])${form}(?![\\p{L}\\p{M}])` : form, 'u');
 }
 
