@@ -140,8 +140,7 @@ async function runHistory(api, seed, { concurrent, passTime, tally }) {
     await checkConvergence(await downloadAll((body) => postSync(api, session.token, body)), devices, ledger);
     tally.reviews = (tally.reviews ?? 0) + ledger.logIds.size;
   } catch (error) {
-    error.message = `History ${seed}: ${error.message}`;
-    throw error;
+    throw new Error(`History ${seed} failed: ${error.message}`, { cause: error });
   } finally {
     for (const device of devices) await device.remove();
     await removeAccount();

@@ -1,5 +1,5 @@
 import { v5 as uuidV5 } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 import { langSchema, type Lang } from '../../../shared/model/languages';
 import { recordIdSchema, storedTextSchema, storedTimeSchema } from '../../../shared/model/storedValues';
 import { toIsoTime } from '../../../shared/model/time';

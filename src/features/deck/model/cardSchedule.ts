@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { daySchema, isoTimeSchema } from '../../../shared/model/time';
 
 export const CARD_STATUSES = ['new', 'learning', 'review', 'mastered'] as const;

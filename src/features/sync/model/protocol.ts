@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHANGE_KINDS } from '../../../shared/model/changeKinds';
 import { isoTimeSchema } from '../../../shared/model/time';
 import { profileChangeSchema, profileSchema } from '../../account/model/profile';
