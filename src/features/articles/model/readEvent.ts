@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { recordIdSchema, storedTimeSchema } from '../../../shared/model/storedValues';
 import { daySchema } from '../../../shared/model/time';
 
