@@ -6,7 +6,8 @@ export type TabRoutes = { Today: undefined; Review: undefined; Deck: undefined; 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Archive: undefined;
-  Reader: { storyId: string; level?: Level };
+  /** `date` finds a story that is older than those on the device. */
+  Reader: { storyId: string; level?: Level; date?: string };
   Card: { cardId: string };
   Settings: undefined;
 };

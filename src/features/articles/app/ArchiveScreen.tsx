@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Button } from '../../../shared/app/components/Button';
+import { OfflineBanner } from '../../../shared/app/components/OfflineBanner';
+import { Screen } from '../../../shared/app/components/Screen';
+import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { Skeleton } from '../../../shared/app/components/Skeleton';
+import { StateView } from '../../../shared/app/components/StateView';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { storyMessages } from '../../../shared/app/i18n/messages/stories';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { useProfile } from '../../account/app/profileState';
+import type { Story } from '../model/story';
+import { SectionHeading } from './SectionHeading';
+import { StoriesUnavailable } from './StoriesUnavailable';
+import { storyQueries } from './storyQueries';
+import { StoryRow } from './StoryRow';
+import { useLatestStories } from './useLatestStories';
+
+/** A story, or the day of those that follow. */
+type Entry = Story | string;
+
+const underTheirDays = (stories: Story[]): Entry[] =>
+  stories.flatMap((story, at) =>
+    story.publishDate === stories[at - 1]?.publishDate ? [story] : [story.publishDate, story],
+  );
+
+function OlderUnavailable({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <View style={styles.footer}>
+      <AppText tone="muted" centred>
+        {t(storyMessages.connectForOlder)}
+      </AppText>
+      <Button kind="secondary" label={t(commonMessages.tryAgain)} onPress={onRetry} />
+    </View>
+  );
+}
+
+/** The days on the device come first, then older ones from the server, page by page. */
+export function ArchiveScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { t, formatDate } = useI18n();
+  const { studyLang: lang } = useProfile();
+  const latest = useLatestStories(lang);
+  const before = latest.hasMore ? latest.past.at(-1)?.publishDate : undefined;
+  const older = storyQueries.useOlderStoriesInfiniteQuery(before ? { lang, before } : skipToken);
+  const pages = older.currentData?.pages;
+  const entries = useMemo(
+    () => underTheirDays([...latest.past, ...(pages?.flatMap(({ articles }) => articles) ?? [])]),
+    [latest.past, pages],
+  );
+
+  const loadMore = (): void => void (pages && older.hasNextPage ? older.fetchNextPage() : older.refetch());
+  const footer = older.isFetching ? (
+    <Skeleton blocks={1} />
+  ) : older.isError ? (
+    <OlderUnavailable onRetry={loadMore} />
+  ) : null;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t(commonMessages.archive)} onBack={navigation.goBack} />
+      <OfflineBanner />
+      {latest.status !== 'ready' ? (
+        <StoriesUnavailable latest={latest} />
+      ) : entries.length === 0 ? (
+        <StateView
+          icon="calendar-outline"
+          title={t(storyMessages.archiveEmpty)}
+          body={t(storyMessages.archiveEmptyBody)}
+        >
+          <Button kind="secondary" label={t(commonMessages.today)} onPress={navigation.goBack} />
+        </StateView>
+      ) : (
+        <FlashList
+          data={entries}
+          keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+          getItemType={(entry) => typeof entry}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionHeading title={formatDate(item, 'fullDate')} />
+            ) : (
+              <StoryRow story={item} place="archive" />
+            )
+          }
+          onEndReached={() => older.hasNextPage && !older.isError && loadMore()}
+          onEndReachedThreshold={1}
+          ListFooterComponent={footer}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: SPACE.xl, gap: SPACE.md, alignItems: 'center' } });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Icon } from '../../../shared/app/components/Icon';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { categoryNames } from '../../../shared/app/i18n/messages/categories';
+import { levelNames } from '../../../shared/app/i18n/messages/levels';
+import { storyMessages } from '../../../shared/app/i18n/messages/stories';
+import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { LEVELS, type Level } from '../../../shared/model/levels';
+import type { Story } from '../model/story';
+
+/** The line above a headline: category, date and reading time. */
+export function StoryKicker({ story, minutes }: { story: Story; minutes: number }): ReactElement {
+  const styles = useStyles();
+  const { t, formatDate } = useI18n();
+  return (
+    <View style={styles.kicker}>
+      <AppText variant="kicker" tone="accent">
+        {t(categoryNames[story.category])}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {`${formatDate(story.publishDate, 'dayMonthShort')} · ${t(storyMessages.minutes, { count: minutes })}`}
+      </AppText>
+    </View>
+  );
+}
+
+/** Rising bars say the level too, for those who cannot tell its colour. */
+export function LevelBadge({ level }: { level: Level }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.fact}>
+      <View style={styles.bars}>
+        {LEVELS.map((step, rank) => (
+          <View
+            key={step}
+            style={[
+              styles.bar,
+              { height: 5 + rank * 3 },
+              rank <= LEVELS.indexOf(level) && { backgroundColor: colors[level] },
+            ]}
+          />
+        ))}
+      </View>
+      <AppText variant="label" sizePt={13} tone={level}>
+        {useI18n().t(levelNames[level])}
+      </AppText>
+    </View>
+  );
+}
+
+export function ReadMark(): ReactElement {
+  return (
+    <View style={useStyles().fact}>
+      <Icon name="checkmark-circle" size={16} tone="accent" />
+      <AppText variant="label" sizePt={13} tone="accent">
+        {useI18n().t(storyMessages.read)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  kicker: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  bar: { width: 3, borderRadius: 1, backgroundColor: colors.rule },
+}));

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Touchable } from '../../../shared/app/components/Touchable';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { useProfile } from '../../account/app/profileState';
+import { versionNearest } from '../model/edition';
+import type { Story } from '../model/story';
+import { LevelBadge, ReadMark, StoryKicker } from './StoryFacts';
+import { storyQueries } from './storyQueries';
+
+interface StoryRowProps {
+  story: Story;
+  /** The lead is set large. On the front page a story's text is kept at hand, so that it opens at once. */
+  place: 'lead' | 'front' | 'archive';
+}
+
+export const StoryRow = memo(function StoryRow({ story, place }: StoryRowProps): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { studyLang, nativeLang, defaultLevel } = useProfile();
+  const summary = versionNearest(story, defaultLevel);
+  const isLead = place === 'lead';
+  const { opening } = storyQueries.useVersionQuery(
+    summary && place !== 'archive' ? { id: summary.id, nativeLang } : skipToken,
+    { selectFromResult: ({ currentData }) => ({ opening: isLead ? currentData?.paragraphs[0] : undefined }) },
+  );
+  const { isRead } = storyQueries.useIsReadQuery(story.id, {
+    selectFromResult: ({ currentData }) => ({ isRead: currentData ?? false }),
+  });
+  if (!summary) return null;
+
+  const open = (): void => navigation.navigate('Reader', { storyId: story.id, date: story.publishDate });
+  return (
+    <Touchable onPress={open} style={[styles.row, isLead && styles.lead]}>
+      <StoryKicker story={story} minutes={summary.readingMinutes} />
+      <AppText
+        lang={studyLang}
+        variant={isLead ? 'headline' : 'title'}
+        sizePt={isLead ? 28 : 20}
+        tone={isRead ? 'muted' : 'ink'}
+      >
+        {summary.title}
+      </AppText>
+      {opening ? (
+        <AppText aria-hidden lang={studyLang} variant="reading" sizePt={16} tone="muted" numberOfLines={3}>
+          {opening}
+        </AppText>
+      ) : null}
+      <View style={styles.facts}>
+        <LevelBadge level={summary.level} />
+        {isRead && <ReadMark />}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    marginHorizontal: SPACE.page,
+    paddingVertical: SPACE.lg,
+    gap: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  lead: { paddingVertical: SPACE.page, gap: SPACE.sm },
+  facts: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
+}));

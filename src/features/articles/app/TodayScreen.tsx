@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/app/components/Button';
+import { OfflineBanner } from '../../../shared/app/components/OfflineBanner';
+import { Screen } from '../../../shared/app/components/Screen';
+import { StateView } from '../../../shared/app/components/StateView';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { storyMessages } from '../../../shared/app/i18n/messages/stories';
+import { useServices } from '../../../shared/app/store/services';
+import { useTheme } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { useProfile } from '../../account/app/profileState';
+import { Masthead } from './Masthead';
+import { SectionHeading } from './SectionHeading';
+import { StoriesUnavailable } from './StoriesUnavailable';
+import { StoryRow } from './StoryRow';
+import { useLatestStories } from './useLatestStories';
+
+/** `glance` is the streak and the due count. */
+export function TodayScreen({ glance }: { glance: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const { db, syncNow } = useServices();
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const { studyLang } = useProfile();
+  const latest = useLatestStories(studyLang);
+  const { status, edition, past, hasMore } = latest;
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void syncNow();
+    void latest.refresh().then(() => setRefreshing(false));
+  }
+
+  const hasEdition = edition.length > 0;
+  const openArchive = (): void => navigation.navigate('Archive');
+  const header = (
+    <>
+      <Masthead nowMs={db.nowMs()} studyLang={studyLang} refreshing={refreshing} onRefresh={refresh} />
+      {glance}
+      {status !== 'ready' && <StoriesUnavailable latest={latest} />}
+      {status === 'ready' && !hasEdition && (
+        <StateView icon="newspaper-outline" title={t(storyMessages.noneToday)}>
+          <Button kind="secondary" label={t(storyMessages.openArchive)} onPress={openArchive} />
+        </StateView>
+      )}
+      {!hasEdition && past.length > 0 && <SectionHeading title={t(storyMessages.latest)} />}
+    </>
+  );
+  const footer = (hasMore || (hasEdition && past.length > 0)) && (
+    <View style={styles.footer}>
+      <Button kind="plain" icon="calendar-outline" label={t(storyMessages.earlier)} onPress={openArchive} />
+    </View>
+  );
+
+  return (
+    <Screen inTabs>
+      <OfflineBanner />
+      <FlashList
+        data={hasEdition ? edition : past}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => <StoryRow story={item} place={index === 0 ? 'lead' : 'front'} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer || null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tintColor={colors.muted}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: SPACE.lg } });

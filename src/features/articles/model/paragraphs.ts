@@ -1,0 +1,27 @@
+import { HEADLINE, type Span, type Token } from '../../../shared/model/tokens';
+import type { Glossary, Sense, Version } from './version';
+
+export type AnalysedText = Pick<
+  Version,
+  'id' | 'lang' | 'title' | 'paragraphs' | 'titleTokens' | 'tokens' | 'sentences'
+>;
+
+/** A paragraph, or the headline, which is one sentence. */
+export interface Paragraph {
+  text: string;
+  tokens: readonly Token[];
+  sentences: readonly Span[];
+}
+
+export const paragraphIndexes = (version: AnalysedText): number[] => [HEADLINE, ...version.paragraphs.keys()];
+
+export function paragraphAt(version: AnalysedText, index: number): Paragraph {
+  const { title, titleTokens, paragraphs, tokens, sentences } = version;
+  if (index === HEADLINE) return { text: title, tokens: titleTokens, sentences: [[0, title.length]] };
+  return { text: paragraphs[index] ?? '', tokens: tokens[index] ?? [], sentences: sentences[index] ?? [] };
+}
+
+export function senseAt(glossary: Glossary | null, paragraph: number, token: number): Sense | undefined {
+  const index = (paragraph === HEADLINE ? glossary?.title : glossary?.paragraphs[paragraph])?.[token];
+  return typeof index === 'number' ? glossary?.senses[index] : undefined;
+}

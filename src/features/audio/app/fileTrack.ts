@@ -1,0 +1,89 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import type { Timing } from '../../articles/model/version';
+import { indexFrom, timingAt } from '../model/script';
+import type { Track, TrackEvents } from './track';
+
+export interface Recording {
+  url: string;
+  timings: readonly Timing[];
+  /** For the lock screen. */
+  title: string;
+}
+
+const STATUS_EVERY_MS = 100;
+/** As for any request: after this long without progress, the file counts as out of reach. */
+const STALL_MS = 10_000;
+
+export function createFileTrack({ url, timings, title }: Recording, events: TrackEvents): Track {
+  // Without it the file still plays, only not with the screen locked.
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }).catch(
+    () => undefined,
+  );
+  const player = createAudioPlayer(url, { updateInterval: STATUS_EVERY_MS });
+  player.setActiveForLockScreen(true, { title });
+
+  /** Reports lag behind commands: until one agrees with the last command, they say nothing about the system's doing. */
+  let phase: 'starting' | 'playing' | 'pausing' | 'paused' = 'paused';
+  let seeks = 0;
+  let lastSeconds = -1;
+  let stall: ReturnType<typeof setTimeout> | undefined;
+
+  function expectProgress(): void {
+    clearTimeout(stall);
+    stall = setTimeout(() => (phase === 'starting' || phase === 'playing') && events.onFailed(), STALL_MS);
+  }
+
+  function follow({ error, didJustFinish, playing, isBuffering, currentTime }: AudioStatus): void {
+    if (error) return events.onFailed();
+    if (didJustFinish) return events.onFinished();
+    if (seeks > 0) return;
+    if (!playing) {
+      if (phase === 'starting' || isBuffering) return;
+      // A browser that has run out of sound does not say that it is buffering, but it has not paused either.
+      if (phase === 'playing' && !player.paused) return;
+      if (phase === 'playing') events.onPlayingChanged(false);
+      phase = 'paused';
+      return;
+    }
+    if (phase === 'pausing') return;
+    if (phase === 'paused') events.onPlayingChanged(true);
+    if (phase === 'paused' || currentTime !== lastSeconds) expectProgress();
+    phase = 'playing';
+    lastSeconds = currentTime;
+    const timing = timingAt(timings, currentTime);
+    if (timing) events.onSentence(timing);
+  }
+  const subscription = player.addListener('playbackStatusUpdate', follow);
+
+  function seek(seconds: number): void {
+    seeks += 1;
+    const done = (): void => void (seeks -= 1);
+    player.seekTo(seconds, 0, 0).then(done, done);
+  }
+
+  // At a lower quality browsers shift the pitch.
+  const setSpeed = (speed: number): void => player.setPlaybackRate(speed, 'high');
+
+  return {
+    play(speed, from) {
+      phase = 'starting';
+      if (from) seek(timings[indexFrom(timings, from)]?.startSeconds ?? 0);
+      setSpeed(speed);
+      player.play();
+      expectProgress();
+    },
+    pause() {
+      if (phase === 'paused') return;
+      phase = 'pausing';
+      player.pause();
+    },
+    setSpeed,
+    release() {
+      clearTimeout(stall);
+      subscription.remove();
+      player.pause();
+      player.clearLockScreenControls();
+      player.remove();
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import type { Version } from '../../articles/model/version';
+import { isSamePlace, type SentencePlace, type Speed } from '../model/script';
+import { createFileTrack } from './fileTrack';
+import { becomeSoleSound } from './soleSound';
+import type { Track, TrackEvents } from './track';
+import { createVoiceTrack } from './voiceTrack';
+
+export interface NarrationState {
+  playing: boolean;
+  speed: Speed;
+  /** The sentence being spoken, or the one at which it paused. */
+  place: SentencePlace | null;
+}
+
+export const SILENT: NarrationState = { playing: false, speed: 1, place: null };
+
+export interface NarrationEvents {
+  onChange(state: NarrationState): void;
+  onFinished(): void;
+  /** Neither the file nor a voice would play. */
+  onFailed(): void;
+}
+
+export interface Narration {
+  /** `fileUrl` is null where the device's voice is to read. Without `from` it goes on where it paused. */
+  play(version: Version, fileUrl: string | null, from?: SentencePlace): void;
+  pause(): void;
+  setSpeed(speed: Speed): void;
+  /** Also forgets the place. */
+  stop(): void;
+}
+
+/** Reads a version aloud from its file, and goes on in the device's voice if that fails. */
+export function createNarration(events: NarrationEvents): Narration {
+  let state = SILENT;
+  let track: Track | undefined;
+
+  function update(change: Partial<NarrationState>): void {
+    state = { ...state, ...change };
+    events.onChange(state);
+  }
+
+  function pause(): void {
+    if (!state.playing) return;
+    track?.pause();
+    update({ playing: false });
+  }
+
+  function stop(): void {
+    if (!track) return;
+    track.release();
+    track = undefined;
+    update({ playing: false, place: null });
+  }
+
+  function open(version: Version, fileUrl: string | null): Track {
+    const trackEvents: TrackEvents = {
+      onSentence(place) {
+        if (!isSamePlace(place, state.place)) update({ place });
+      },
+      onPlayingChanged: (playing) => update({ playing }),
+      onFinished() {
+        stop();
+        events.onFinished();
+      },
+      onFailed() {
+        if (fileUrl === null) {
+          stop();
+          return events.onFailed();
+        }
+        track?.release();
+        track = open(version, null);
+        if (state.playing) track.play(state.speed);
+      },
+    };
+    if (fileUrl === null) return createVoiceTrack(version, trackEvents, state.place);
+    return createFileTrack({ url: fileUrl, timings: version.timings ?? [], title: version.title }, trackEvents);
+  }
+
+  return {
+    play(version, fileUrl, from) {
+      becomeSoleSound(pause);
+      track ??= open(version, fileUrl);
+      update({ playing: true, place: from ?? state.place });
+      track.play(state.speed, from);
+    },
+    pause,
+    setSpeed(speed) {
+      update({ speed });
+      // Setting the rate of a paused player would start it on iOS.
+      if (state.playing) track?.setSpeed(speed);
+    },
+    stop,
+  };
+}

@@ -1,0 +1,54 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useToast } from '../../../shared/app/components/Toast';
+import { useOnline } from '../../../shared/app/http/connectivity';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { audioMessages } from '../../../shared/app/i18n/messages/audio';
+import { useServices } from '../../../shared/app/store/services';
+import type { Version } from '../../articles/model/version';
+import type { SentencePlace, Speed } from '../model/script';
+import { useHasVoice } from './deviceVoice';
+import { createNarration, SILENT, type NarrationState } from './narration';
+import { useStopOnLeaving } from './useStopOnLeaving';
+
+export interface NarrationControls extends NarrationState {
+  /** False when there is neither a file within reach nor a voice. */
+  available: boolean;
+  play(from?: SentencePlace): void;
+  pause(): void;
+  setSpeed(speed: Speed): void;
+}
+
+/** Reads `version` aloud until it is replaced or the learner leaves. */
+export function useNarration(version: Version, onFinished: () => void): NarrationControls {
+  const { apiUrl } = useServices();
+  const { t } = useI18n();
+  const toast = useToast();
+  const hasVoice = useHasVoice(version.lang);
+  const fileUrl = useOnline() && version.audioUrl ? apiUrl + version.audioUrl : null;
+
+  const listeners = { onFinished, onFailed: () => toast({ text: t(audioMessages.unplayable) }) };
+  const latest = useRef(listeners);
+  useLayoutEffect(() => void (latest.current = listeners));
+
+  const [state, setState] = useState(SILENT);
+  const [narration] = useState(() =>
+    createNarration({
+      onChange: setState,
+      onFinished: () => latest.current.onFinished(),
+      onFailed: () => latest.current.onFailed(),
+    }),
+  );
+  useStopOnLeaving(narration.stop);
+  useEffect(() => narration.stop, [narration, version.id]);
+
+  return useMemo(
+    () => ({
+      ...state,
+      available: hasVoice || fileUrl !== null || state.playing || state.place !== null,
+      play: (from) => narration.play(version, fileUrl, from),
+      pause: narration.pause,
+      setSpeed: narration.setSpeed,
+    }),
+    [state, hasVoice, fileUrl, narration, version],
+  );
+}

@@ -1,0 +1,148 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { readerMessages } from '../../../shared/app/i18n/messages/reader';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { useReducedMotion } from '../../../shared/app/theme/useReducedMotion';
+import { writesSpaces } from '../../../shared/model/languages';
+import { useChangeProfile, useProfile } from '../../account/app/profileState';
+import { paragraphAt } from '../../articles/model/paragraphs';
+import type { Story } from '../../articles/model/story';
+import type { Version } from '../../articles/model/version';
+import { useNarration } from '../../audio/app/useNarration';
+import { sentenceOf, type SentencePlace } from '../../audio/model/script';
+import { PANEL_SHARE } from '../../words/app/BottomPanel';
+import type { SavedWords } from '../../words/app/useSavedWords';
+import { WordPicker } from '../../words/app/WordPicker';
+import { WordSheet } from '../../words/app/WordSheet';
+import type { WordUse } from '../../words/model/wordUses';
+import { ArticleText } from './ArticleText';
+import { ReaderBar } from './ReaderBar';
+import { useMarkRead } from './useMarkRead';
+import { useWordPanel } from './useWordPanel';
+import type { Viewport } from './viewport';
+
+interface ArticleProps {
+  story: Story;
+  version: Version;
+  saved: SavedWords;
+  viewport: Viewport;
+  firstParagraph: number;
+}
+
+function useFollowing(version: Version, spoken: SentencePlace | null, viewport: Viewport): void {
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    if (!spoken) return;
+    const { text, sentences } = paragraphAt(version, spoken.paragraph);
+    const [start, end] = sentences[spoken.sentence] ?? [0, text.length];
+    const extent = viewport.extentOf(spoken.paragraph, start / text.length, end / text.length);
+    if (extent) viewport.reveal(extent, { ahead: true, animated });
+  }, [version, spoken, viewport, animated]);
+}
+
+/** A version to read, hear and look words up in. */
+export function Article({ story, version, saved, viewport, firstParagraph }: ArticleProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { height } = useWindowDimensions();
+  const { nativeLang, showReadings } = useProfile();
+  const changeProfile = useChangeProfile();
+  const [translated, setTranslated] = useState(false);
+  const finish = useMarkRead(version, viewport);
+  const narration = useNarration(version, finish);
+  const panel = useWordPanel(version, viewport);
+  const { use, listed, close } = panel;
+  const isCovered = use !== undefined || listed !== undefined;
+
+  // The voice waits while the learner looks a word up.
+  const { pause } = narration;
+  useEffect(() => (isCovered ? pause() : undefined), [isCovered, pause]);
+  useFollowing(version, narration.playing && !isCovered ? narration.place : null, viewport);
+
+  const translate = useCallback(
+    (on: boolean) => {
+      viewport.holdPlace('exact');
+      setTranslated(on);
+    },
+    [viewport],
+  );
+  const switchReadings = useCallback(
+    (on: boolean) => {
+      viewport.holdPlace('exact');
+      void changeProfile({ showReadings: on });
+    },
+    [viewport, changeProfile],
+  );
+
+  function listenFrom({ paragraph, token }: WordUse): void {
+    close();
+    narration.play(sentenceOf(version, paragraph, token.start));
+  }
+
+  function onScroll(): void {
+    const byLearner = viewport.onScroll() && !isCovered && !narration.playing;
+    if (byLearner && !viewport.isAtTop() && viewport.showsEnd()) finish();
+  }
+
+  return (
+    <View ref={viewport.areaRef} collapsable={false} style={styles.area}>
+      <ScrollView
+        ref={viewport.scrollRef}
+        onScroll={onScroll}
+        scrollEventThrottle={100}
+        onContentSizeChange={viewport.restorePlace}
+      >
+        <Pressable
+          ref={viewport.contentRef}
+          accessible={false}
+          tabIndex={-1}
+          onPress={close}
+          style={[styles.content, isCovered && { paddingBottom: height * PANEL_SHARE }]}
+        >
+          <ArticleText
+            {...{ story, version, saved, viewport, firstParagraph, translated }}
+            showReadings={showReadings && !writesSpaces(version.lang)}
+            tapped={use}
+            spoken={narration.place}
+            onWordPress={panel.openWord}
+            onLookUp={panel.listWords}
+          />
+        </Pressable>
+      </ScrollView>
+      {translated && !version.translation && (
+        <AppText role="status" aria-live="polite" variant="caption" tone="muted" centred style={styles.notice}>
+          {t(readerMessages.translationPreparing)}
+        </AppText>
+      )}
+      <ReaderBar
+        lang={version.lang}
+        translated={translated}
+        onTranslate={translate}
+        showReadings={showReadings}
+        onShowReadings={switchReadings}
+        narration={narration}
+      />
+      {listed !== undefined && <WordPicker version={version} paragraph={listed} onPick={panel.pick} onClose={close} />}
+      {use && (
+        <WordSheet
+          version={version}
+          nativeLang={nativeLang}
+          use={use}
+          card={saved.get(use.token.lemma)}
+          onListenFromHere={narration.available ? () => listenFrom(use) : undefined}
+          onClose={close}
+          onHeight={panel.onHeight}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  area: { flex: 1 },
+  content: { padding: SPACE.page, paddingBottom: SPACE.xl, cursor: 'auto', outlineWidth: 0 },
+  notice: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.sm, backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { SegmentedControl } from '../../../shared/app/components/SegmentedControl';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { levelNames } from '../../../shared/app/i18n/messages/levels';
+import { readerMessages } from '../../../shared/app/i18n/messages/reader';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { LEVELS, type Level } from '../../../shared/model/levels';
+import type { Story } from '../../articles/model/story';
+
+interface LevelHeaderProps {
+  story: Story;
+  level: Level;
+  onChange: (level: Level) => void;
+}
+
+export const LevelHeader = memo(function LevelHeader({ story, level, onChange }: LevelHeaderProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { t } = useI18n();
+  const segments = LEVELS.map((value) => {
+    const disabled = !story.versions.some((version) => version.level === value);
+    return {
+      value,
+      label: t(levelNames[value]),
+      tone: value,
+      disabled,
+      note: disabled ? t(readerMessages.preparing) : undefined,
+    };
+  });
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-back" label={t(commonMessages.back)} onPress={navigation.goBack} />
+      <View style={styles.levels}>
+        <SegmentedControl label={t(readerMessages.level)} segments={segments} value={level} onChange={onChange} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    paddingTop: SPACE.xs,
+    paddingStart: SPACE.xs,
+    paddingEnd: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  levels: { flex: 1, marginBottom: -1 },
+}));

@@ -1,0 +1,87 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../../shared/app/components/AppText';
+import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { HEADLINE } from '../../../shared/model/tokens';
+import { paragraphAt } from '../../articles/model/paragraphs';
+import type { Version } from '../../articles/model/version';
+import { ReadAsOne } from './ReadAsOne';
+import type { Viewport } from './viewport';
+import { WordFlow } from './WordFlow';
+import type { Extent, WordFlowProps } from './wordFlowProps';
+
+export interface ParagraphViewProps extends Pick<
+  WordFlowProps,
+  'showReadings' | 'saved' | 'tapped' | 'spokenSentence'
+> {
+  version: Version;
+  index: number;
+  translated: boolean;
+  viewport: Viewport;
+  onWordPress: (paragraph: number, token: number, extent: Extent) => void;
+  onLookUp: (paragraph: number) => void;
+}
+
+/** Saving a word redraws only the paragraphs that hold it. */
+function looksTheSame(
+  { saved: before, ...earlier }: ParagraphViewProps,
+  { saved, ...props }: ParagraphViewProps,
+): boolean {
+  if (!shallowEqual(earlier, props)) return false;
+  return (
+    before === saved ||
+    paragraphAt(props.version, props.index).tokens.every(({ lemma }) => before.has(lemma) === saved.has(lemma))
+  );
+}
+
+/** A paragraph or the headline, with its translation under it. */
+export const ParagraphView = memo(function ParagraphView(props: ParagraphViewProps): ReactElement {
+  const { version, index, translated, viewport, onWordPress, onLookUp, ...marks } = props;
+  const styles = useStyles();
+  const { readingSizePt } = useTheme();
+  const paragraph = useMemo(() => paragraphAt(version, index), [version, index]);
+  const { lang, translation } = version;
+  const isHeadline = index === HEADLINE;
+  const variant = isHeadline ? 'headline' : 'reading';
+  const sizePt = isHeadline ? readingSizePt + 10 : readingSizePt;
+  return (
+    <View testID={`paragraph-${index}`} style={{ marginBottom: readingSizePt * 1.1 }}>
+      <View ref={viewport.paragraphRef(index)} collapsable={false}>
+        <ReadAsOne text={paragraph.text} lang={lang} isHeadline={isHeadline} onLookUp={() => onLookUp(index)}>
+          {paragraph.tokens.length > 0 ? (
+            <WordFlow
+              {...marks}
+              paragraph={paragraph}
+              lang={lang}
+              variant={variant}
+              sizePt={sizePt}
+              onWordPress={(token, extent) => onWordPress(index, token, extent)}
+            />
+          ) : (
+            <AppText lang={lang} variant={variant} sizePt={sizePt}>
+              {paragraph.text}
+            </AppText>
+          )}
+        </ReadAsOne>
+      </View>
+      {translated && translation && (
+        <View style={styles.translation}>
+          <AppText
+            lang={translation.targetLang}
+            variant={isHeadline ? 'title' : 'body'}
+            sizePt={isHeadline ? readingSizePt : Math.round(readingSizePt * 0.88)}
+            tone="muted"
+          >
+            {isHeadline ? translation.title : translation.paragraphs[index]}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}, looksTheSame);
+
+const useStyles = themedStyles((colors) => ({
+  translation: { marginTop: SPACE.sm, paddingStart: SPACE.md, borderStartWidth: 2, borderStartColor: colors.rule },
+}));

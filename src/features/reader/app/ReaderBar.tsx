@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Icon, type IconName } from '../../../shared/app/components/Icon';
+import { Touchable } from '../../../shared/app/components/Touchable';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { readerMessages } from '../../../shared/app/i18n/messages/reader';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { RADIUS, SPACE } from '../../../shared/app/theme/tokens';
+import { writesSpaces, type Lang } from '../../../shared/model/languages';
+import { NarrationButtons } from '../../audio/app/NarrationButtons';
+import type { NarrationControls } from '../../audio/app/useNarration';
+
+interface ToggleProps {
+  icon?: IconName;
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+function Toggle({ icon, label, on, onChange }: ToggleProps): ReactElement {
+  const styles = useStyles();
+  const tone = on ? 'accent' : 'ink';
+  // Phones have no pressed state for screen readers.
+  const state = Platform.OS === 'web' ? { 'aria-pressed': on } : ({ role: 'switch', 'aria-checked': on } as const);
+  return (
+    <Touchable {...state} onPress={() => onChange(!on)} style={[styles.toggle, on && styles.on]}>
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <AppText variant="label" sizePt={15} tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface ReaderBarProps {
+  lang: Lang;
+  translated: boolean;
+  onTranslate: (on: boolean) => void;
+  showReadings: boolean;
+  onShowReadings: (on: boolean) => void;
+  narration: NarrationControls;
+}
+
+export const ReaderBar = memo(function ReaderBar(props: ReaderBarProps): ReactElement {
+  const { lang, translated, onTranslate, showReadings, onShowReadings, narration } = props;
+  const styles = useStyles();
+  const { t } = useI18n();
+  const hasReadings = !writesSpaces(lang);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.toggles}>
+        <Toggle
+          icon={hasReadings ? undefined : 'language'}
+          label={t(readerMessages.translate)}
+          on={translated}
+          onChange={onTranslate}
+        />
+        {hasReadings && (
+          <Toggle
+            label={t(lang === 'ja' ? readerMessages.furigana : readerMessages.pinyin)}
+            on={showReadings}
+            onChange={onShowReadings}
+          />
+        )}
+      </View>
+      <NarrationButtons narration={narration} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: 6,
+    paddingStart: SPACE.sm,
+    paddingEnd: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+  toggles: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
+  toggle: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.control,
+  },
+  on: { backgroundColor: colors.accentWash },
+  label: { flexShrink: 1 },
+}));

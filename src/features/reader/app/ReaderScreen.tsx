@@ -1,0 +1,69 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { OfflineBanner } from '../../../shared/app/components/OfflineBanner';
+import { Screen } from '../../../shared/app/components/Screen';
+import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { categoryNames } from '../../../shared/app/i18n/messages/categories';
+import type { StackRoutes } from '../../../shared/app/routes';
+import type { Level } from '../../../shared/model/levels';
+import { HEADLINE } from '../../../shared/model/tokens';
+import { useProfile } from '../../account/app/profileState';
+import { versionNearest } from '../../articles/model/edition';
+import type { Story } from '../../articles/model/story';
+import { useSavedWords } from '../../words/app/useSavedWords';
+import { Article } from './Article';
+import { LevelHeader } from './LevelHeader';
+import { NothingToRead } from './NothingToRead';
+import { useStory } from './useStory';
+import { useVersions } from './useVersions';
+import { createViewport } from './viewport';
+
+function StoryReader({ story, wantedLevel }: { story: Story; wantedLevel: Level }): ReactElement {
+  const { studyLang, nativeLang } = useProfile();
+  const [viewport] = useState(createViewport);
+  // Settled once, so that the wanted level does not replace the text under the learner's eyes when it gets ready.
+  const [{ level, firstParagraph }, setChoice] = useState(() => ({
+    level: versionNearest(story, wantedLevel)?.level ?? wantedLevel,
+    firstParagraph: HEADLINE,
+  }));
+  const { current, all, retry } = useVersions(story, versionNearest(story, level)?.id, nativeLang);
+  const saved = useSavedWords(studyLang, all);
+
+  const switchLevel = useCallback(
+    (next: Level) => next !== level && setChoice({ level: next, firstParagraph: viewport.holdPlace('start') }),
+    [level, viewport],
+  );
+
+  return (
+    <>
+      <LevelHeader story={story} level={level} onChange={switchLevel} />
+      <OfflineBanner />
+      {typeof current === 'string' ? (
+        <NothingToRead absence={current} onRetry={retry} />
+      ) : (
+        <Article story={story} version={current} saved={saved} viewport={viewport} firstParagraph={firstParagraph} />
+      )}
+    </>
+  );
+}
+
+export function ReaderScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useI18n();
+  const { storyId, level, date } = useRoute<RouteProp<StackRoutes, 'Reader'>>().params;
+  const { studyLang, defaultLevel } = useProfile();
+  const { story, retry } = useStory(studyLang, storyId, date);
+  return (
+    <Screen>
+      {typeof story === 'string' ? (
+        <>
+          <ScreenHeader title={t(categoryNames.general)} onBack={navigation.goBack} />
+          <NothingToRead absence={story} onRetry={retry} />
+        </>
+      ) : (
+        <StoryReader key={`${studyLang} ${story.id}`} story={story} wantedLevel={level ?? defaultLevel} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { Linking, Platform, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Icon } from '../../../shared/app/components/Icon';
+import { Touchable } from '../../../shared/app/components/Touchable';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { readerMessages } from '../../../shared/app/i18n/messages/reader';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE, TOUCH_TARGET } from '../../../shared/app/theme/tokens';
+import { ReadMark } from '../../articles/app/StoryFacts';
+import { storyQueries } from '../../articles/app/storyQueries';
+import type { Story } from '../../articles/model/story';
+
+/** A browser gets a real link, which it can also copy or open beside the app. */
+const opening = (url: string): object =>
+  Platform.OS === 'web'
+    ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { onPress: () => void Linking.openURL(url).catch(() => undefined) };
+
+function Credit({ label, name, url }: { label: string; name: string; url?: string | null }): ReactElement {
+  const styles = useStyles();
+  const isLink = typeof url === 'string' && /^https?:\/\//i.test(url);
+  const content = (
+    <>
+      <AppText variant="kicker" tone="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText sizePt={15} tone={isLink ? 'accent' : 'ink'} style={styles.name}>
+        {name}
+      </AppText>
+      {isLink && <Icon name="open-outline" size={16} tone="accent" />}
+    </>
+  );
+  if (!isLink)
+    return (
+      <View accessible style={styles.credit}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable role="link" {...opening(url)} style={styles.credit}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Closes the article: whether it is read, whose story it is, and who rewrote it. */
+export const SourceNote = memo(function SourceNote({ story }: { story: Story }): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { currentData: isRead } = storyQueries.useIsReadQuery(story.id);
+  return (
+    <>
+      <View style={styles.ending}>
+        <View style={styles.rule} />
+        {isRead && <ReadMark />}
+        {isRead && <View style={styles.rule} />}
+      </View>
+      <Credit label={t(readerMessages.source)} name={story.sourceName} url={story.sourceUrl} />
+      {story.author ? <Credit label={t(readerMessages.author)} name={story.author} /> : null}
+      {story.licence && <Credit label={t(readerMessages.licence)} {...story.licence} />}
+      <AppText variant="caption" tone="muted" style={styles.adapted}>
+        {t(readerMessages.adapted)}
+      </AppText>
+    </>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  ending: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  rule: { flex: 1, height: 1, backgroundColor: colors.ink },
+  credit: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  label: { minWidth: 84 },
+  name: { flexShrink: 1, paddingVertical: SPACE.sm },
+  adapted: { marginTop: SPACE.md },
+}));

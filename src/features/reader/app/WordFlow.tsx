@@ -1,0 +1,112 @@
+import { useMemo, type ReactElement } from 'react';
+import { Pressable, Text, View, type GestureResponderEvent, type StyleProp, type TextStyle } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { typography } from '../../../shared/app/theme/typography';
+import { writesSpaces } from '../../../shared/model/languages';
+import { piecesOf, type Piece } from '../model/pieces';
+import { rubyParts, type RubyPart } from '../model/ruby';
+import { READING, type WordFlowProps } from './wordFlowProps';
+
+interface FlowProps extends WordFlowProps {
+  sentences: Piece[][];
+  markOf: (piece: Piece) => StyleProp<TextStyle>;
+  pressOf: (piece: Piece) => (event: GestureResponderEvent) => void;
+}
+
+/** One whole word to a span, since splitting an Arabic word would break its joins. */
+function Spans({ sentences, lang, variant, sizePt, spokenSentence, markOf, pressOf }: FlowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <AppText lang={lang} variant={variant} sizePt={sizePt}>
+      {sentences.map((pieces, sentence) => (
+        <Text key={sentence} style={sentence === spokenSentence && styles.spoken}>
+          {pieces.map((piece) => {
+            const mark = markOf(piece);
+            return (
+              // Without a role of its own, each word would be a link to screen readers.
+              <Text key={piece.index} role="none" onPress={pressOf(piece)}>
+                {piece.before}
+                {mark ? <Text style={mark}>{piece.word}</Text> : piece.word}
+                {piece.after}
+              </Text>
+            );
+          })}
+        </Text>
+      ))}
+    </AppText>
+  );
+}
+
+/** Android gives a tap on a span to the nearest caret, which would put words of one character out of reach. */
+function Cells({
+  sentences,
+  lang,
+  variant,
+  sizePt,
+  showReadings,
+  spokenSentence,
+  markOf,
+  pressOf,
+}: FlowProps): ReactElement {
+  const styles = useStyles();
+  const type = typography(variant, lang, sizePt);
+  const baseStyle = [type, styles.base, showReadings && { lineHeight: sizePt * 1.5 }];
+  const readingStyle = [type, styles.reading, { fontSize: sizePt * READING.size, lineHeight: sizePt * READING.line }];
+  const cell = (piece: Piece, sentence: number): ReactElement => {
+    const parts: RubyPart[] = showReadings ? rubyParts(lang, piece.word, piece.token.reading) : [{ base: piece.word }];
+    return (
+      <Pressable
+        key={piece.index}
+        accessible={false}
+        onPress={pressOf(piece)}
+        style={[
+          styles.cell,
+          showReadings && { minHeight: sizePt * (1.5 + READING.line) },
+          sentence === spokenSentence && styles.spoken,
+        ]}
+      >
+        {piece.before ? <Text style={baseStyle}>{piece.before}</Text> : null}
+        {parts.map(({ base, reading }, at) => (
+          <View key={at} style={styles.part}>
+            {reading ? <Text style={readingStyle}>{reading}</Text> : null}
+            <Text style={[baseStyle, markOf(piece)]}>{base}</Text>
+          </View>
+        ))}
+        {piece.after ? <Text style={baseStyle}>{piece.after}</Text> : null}
+      </Pressable>
+    );
+  };
+  return (
+    <View style={styles.cells}>
+      {sentences.flatMap((pieces, sentence) => pieces.map((piece) => cell(piece, sentence)))}
+    </View>
+  );
+}
+
+/** A paragraph in which every word can be tapped. */
+export function WordFlow(props: WordFlowProps): ReactElement {
+  const { paragraph, lang, sizePt, saved, tapped, onWordPress } = props;
+  const styles = useStyles();
+  const sentences = useMemo(() => piecesOf(paragraph), [paragraph]);
+  const markOf: FlowProps['markOf'] = ({ index, token }) =>
+    tapped?.includes(index) ? styles.tapped : saved.has(token.lemma) && styles.saved;
+  // A span cannot be measured, so the word is taken to be around the finger.
+  const pressOf: FlowProps['pressOf'] =
+    ({ index }) =>
+    ({ nativeEvent: { pageY } }) =>
+      onWordPress(index, { top: pageY - sizePt, bottom: pageY + sizePt });
+  const Flow = writesSpaces(lang) ? Spans : Cells;
+  return <Flow {...props} sentences={sentences} markOf={markOf} pressOf={pressOf} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  spoken: { backgroundColor: colors.highlight },
+  tapped: { backgroundColor: colors.accent, color: colors.onAccent },
+  saved: { textDecorationLine: 'underline', textDecorationColor: colors.accent },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  cell: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-end' },
+  part: { flexShrink: 1, alignItems: 'center' },
+  base: { flexShrink: 1, color: colors.ink },
+  reading: { paddingHorizontal: 1, fontWeight: '400', color: colors.muted },
+}));

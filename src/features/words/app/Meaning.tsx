@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Icon } from '../../../shared/app/components/Icon';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { wordMessages } from '../../../shared/app/i18n/messages/words';
+import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import type { Lang } from '../../../shared/model/languages';
+import type { Sense } from '../../articles/model/version';
+
+export function Meaning({ sense, lang, nativeLang }: { sense: Sense; lang: Lang; nativeLang: Lang }): ReactElement {
+  const styles = useStyles();
+  const { readingSizePt } = useTheme();
+  return (
+    <>
+      <AppText lang={nativeLang} sizePt={Math.max(readingSizePt, 19)}>
+        {sense.definition}
+      </AppText>
+      {sense.example ? (
+        <View style={styles.example}>
+          <AppText lang={lang} variant="reading" sizePt={Math.max(readingSizePt - 3, 16)} tone="muted">
+            {sense.example}
+          </AppText>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function MeaningToCome({ unavailable, saved }: { unavailable: boolean; saved: boolean }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useI18n();
+  return (
+    <View role="status" aria-live="polite" style={styles.notice}>
+      {unavailable ? (
+        <Icon name="cloud-offline-outline" tone="muted" />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.muted} />
+      )}
+      <View style={styles.noticeText}>
+        <AppText tone={unavailable ? 'ink' : 'muted'}>
+          {t(unavailable ? wordMessages.unavailable : wordMessages.lookingUp)}
+        </AppText>
+        {unavailable && !saved && (
+          <AppText variant="caption" tone="muted">
+            {t(wordMessages.saveAnyway)}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  example: { paddingStart: SPACE.md, borderStartWidth: 2, borderStartColor: colors.rule },
+  notice: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  noticeText: { flex: 1 },
+}));

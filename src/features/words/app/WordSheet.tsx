@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { announceOnIos } from '../../../shared/app/components/announce';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Button } from '../../../shared/app/components/Button';
+import { FieldError } from '../../../shared/app/components/FieldError';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { audioMessages } from '../../../shared/app/i18n/messages/audio';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { wordMessages } from '../../../shared/app/i18n/messages/words';
+import { useServices } from '../../../shared/app/store/services';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { RADIUS, SPACE } from '../../../shared/app/theme/tokens';
+import type { Lang } from '../../../shared/model/languages';
+import { senseAt } from '../../articles/model/paragraphs';
+import type { Version } from '../../articles/model/version';
+import { SpeakButton } from '../../audio/app/SpeakButton';
+import { addMeaning, fillDefinition, saveCard } from '../../deck/app/cardWrites';
+import { hasMeaning } from '../../deck/model/cardChanges';
+import { savedWordOf, senseForCard } from '../model/savedWord';
+import type { WordUse } from '../model/wordUses';
+import { BottomPanel, type PanelEvents } from './BottomPanel';
+import { Meaning, MeaningToCome } from './Meaning';
+import { useLookedUpSense } from './useLookedUpSense';
+import type { CardOfWord } from './wordQueries';
+import { WordTitle } from './WordTitle';
+
+interface WordSheetProps extends PanelEvents {
+  version: Version;
+  nativeLang: Lang;
+  use: WordUse;
+  card: CardOfWord | undefined;
+  /** Given where the story can be heard. */
+  onListenFromHere?: () => void;
+}
+
+export function WordSheet({
+  version,
+  nativeLang,
+  use,
+  card,
+  onListenFromHere,
+  ...panel
+}: WordSheetProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { db } = useServices();
+  const { t } = useI18n();
+  const { lang } = version;
+  const { versionId, paragraph } = use;
+  const [token = 0] = use.tokenIndexes;
+  const glossed = senseAt(version.glossary, paragraph, token);
+  const lookedUp = useLookedUpSense(glossed ? null : { versionId, nativeLang, paragraph, token });
+  const sense = glossed ?? lookedUp.sense;
+
+  const blankCardId = card?.definition === '' ? card.id : undefined;
+  useEffect(() => {
+    // If this fails, the card is among those that are filled in the background.
+    if (blankCardId && sense) fillDefinition(db, blankCardId, senseForCard(sense)).catch(() => undefined);
+  }, [db, blankCardId, sense]);
+
+  const [failedUse, setFailedUse] = useState<WordUse>();
+  function keep(write: Promise<unknown>): void {
+    setFailedUse(undefined);
+    write.then(
+      () => announceOnIos(t(wordMessages.inDeck)),
+      () => setFailedUse(use),
+    );
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      {card?.definition && sense && !hasMeaning(card, sense.definition) ? (
+        <>
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
+            {t(wordMessages.cardSays, { definition: card.definition })}
+          </AppText>
+          <Button
+            icon="add"
+            label={t(wordMessages.addMeaning)}
+            onPress={() => keep(addMeaning(db, card.id, sense.definition))}
+          />
+        </>
+      ) : null}
+      {failedUse === use && <FieldError text={t(commonMessages.saveFailed)} />}
+      <View aria-live="polite" style={styles.actions}>
+        <Button
+          kind={card ? 'secondary' : 'primary'}
+          icon={card ? 'checkmark' : 'bookmark-outline'}
+          label={t(card ? wordMessages.inDeck : commonMessages.save)}
+          accessibilityHint={card && t(wordMessages.opensCard)}
+          onPress={() =>
+            card ? navigation.navigate('Card', { cardId: card.id }) : keep(saveCard(db, savedWordOf(lang, use, sense)))
+          }
+          style={styles.save}
+        />
+        {onListenFromHere && (
+          <IconButton
+            icon="headset-outline"
+            tone="accent"
+            label={t(audioMessages.listenFromHere)}
+            onPress={onListenFromHere}
+            style={styles.listen}
+          />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <BottomPanel
+      {...panel}
+      label={use.surface}
+      title={<WordTitle lang={lang} use={use} />}
+      action={<SpeakButton lang={lang} text={use.surface} reading={use.token.reading} />}
+      footer={footer}
+    >
+      {sense ? (
+        <Meaning sense={sense} lang={lang} nativeLang={nativeLang} />
+      ) : (
+        <MeaningToCome unavailable={lookedUp.unavailable} saved={card !== undefined} />
+      )}
+    </BottomPanel>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: { paddingHorizontal: SPACE.page, paddingTop: SPACE.xs, gap: SPACE.sm },
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  save: { flex: 1 },
+  listen: { width: 56, borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },
+}));

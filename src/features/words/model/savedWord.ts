@@ -1,0 +1,33 @@
+import type { Lang } from '../../../shared/model/languages';
+import { toStorableText } from '../../../shared/model/storedValues';
+import type { Span } from '../../../shared/model/tokens';
+import type { Sense } from '../../articles/model/version';
+import { MAX_DEFINITION_LENGTH, MAX_SENTENCE_LENGTH, type SavedWord } from '../../deck/model/card';
+import type { WordUse } from './wordUses';
+
+const cut = (text: string, maxLength: number): string => toStorableText(text.slice(0, maxLength));
+
+/** The part of a sense that a card has room for. */
+export const senseForCard = ({ definition, example }: Sense): Sense => ({
+  definition: cut(definition, MAX_DEFINITION_LENGTH),
+  example: cut(example, MAX_SENTENCE_LENGTH),
+});
+
+/** What saving this use puts on a card. The blanks are the tapped places, never found again by searching. */
+export function savedWordOf(lang: Lang, use: WordUse, sense: Sense = { definition: '', example: '' }): SavedWord {
+  const { lemma, pos, reading, lemmaReading } = use.token;
+  const contextSentence = cut(use.sentence, MAX_SENTENCE_LENGTH);
+  return {
+    lang,
+    lemma,
+    surface: use.surface,
+    pos,
+    reading: lemmaReading ?? reading ?? null,
+    ...senseForCard(sense),
+    contextSentence,
+    blanks: use.spans.filter(([start, end]: Span) => start >= 0 && end <= contextSentence.length),
+    sourceVersionId: use.versionId,
+    paragraphIndex: use.paragraph,
+    tokenIndex: use.tokenIndexes[0] ?? null,
+  };
+}
