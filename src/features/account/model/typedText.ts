@@ -16,3 +16,8 @@ export const asPlainText = (typed: string): string =>
     .replace(/\p{Nd}/gu, (digit) => String(valueOf(digit)));
 
 export const digitsOf = (typed: string): string => asPlainText(typed).replace(/\D/g, '');
+
+export function typedWholeNumber(typed: string): number | undefined {
+  const text = asPlainText(typed).trim();
+  return /^\d+$/.test(text) ? Number(text) : undefined;
+}

@@ -4,6 +4,7 @@ import { formatLocale } from './message';
 
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
+  weekdayInitial: { weekday: 'narrow' },
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'long', year: 'numeric' },

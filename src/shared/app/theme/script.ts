@@ -1,4 +1,4 @@
-import { Platform, type TextProps, type TextStyle, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, type AccessibilityProps, type TextStyle, type ViewStyle } from 'react-native';
 import { directionOf, type Lang } from '../../model/languages';
 import type { TypeStyle } from './tokens';
 
@@ -16,7 +16,7 @@ export function fontFamilyFor(lang: Lang, face: TypeStyle['face']): string | und
 }
 
 /** Props that give a view or a text its language. Use with `directionStyle`. */
-export const languageProps = (lang: Lang): TextProps & ViewProps => ({ accessibilityLanguage: lang });
+export const languageProps = (lang: Lang): AccessibilityProps => ({ accessibilityLanguage: lang });
 
 export const directionStyle = (lang: Lang): ViewStyle => ({ direction: directionOf(lang) });
 

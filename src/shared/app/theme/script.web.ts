@@ -1,4 +1,4 @@
-import type { TextProps, TextStyle, ViewProps, ViewStyle } from 'react-native';
+import type { AccessibilityProps, TextStyle, ViewStyle } from 'react-native';
 import { directionOf, type Lang } from '../../model/languages';
 import type { TypeStyle } from './tokens';
 
@@ -17,8 +17,8 @@ export function fontFamilyFor(lang: Lang, face: TypeStyle['face']): string | und
   return `${lang === 'zh' ? SERIF_FOR_SCRIPT.zh : `${latin}, ${SERIF_FOR_SCRIPT[lang] ?? 'Georgia'}`}, serif`;
 }
 
-export const languageProps = (lang: Lang): TextProps & ViewProps =>
-  ({ lang: lang === 'zh' ? 'zh-Hans' : lang, dir: directionOf(lang) }) as TextProps & ViewProps;
+export const languageProps = (lang: Lang): AccessibilityProps =>
+  ({ lang: lang === 'zh' ? 'zh-Hans' : lang, dir: directionOf(lang) }) as AccessibilityProps;
 
 export const directionStyle = (_lang: Lang): ViewStyle => ({});
 

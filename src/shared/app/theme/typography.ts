@@ -19,7 +19,7 @@ export function typography(variant: TextVariant, lang: Lang, sizePt: number = TY
   const known = built.get(key);
   if (known) return known;
   const { face, leading, weight } = TYPE[variant];
-  const { style } = StyleSheet.create({
+  const { style } = StyleSheet.create<{ style: TextStyle }>({
     style: {
       ...textDirectionStyle(lang),
       fontFamily: fontFamilyFor(lang, face),

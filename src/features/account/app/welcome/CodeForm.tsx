@@ -10,8 +10,8 @@ import { welcomeMessages as messages } from '../../../../shared/app/i18n/message
 import { SPACE } from '../../../../shared/app/theme/tokens';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../model/signIn';
 import { digitsOf } from '../../model/typedText';
-import type { SentCode } from './signInRequests';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../useAttempt';
+import { explainFailure, type SentCode } from './signInRequests';
 
 interface CodeFormProps {
   sent: SentCode;
@@ -24,7 +24,7 @@ export function CodeForm({ sent, signIn, sendAgain, onChangeEmail }: CodeFormPro
   const { t } = useI18n();
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
-  const { busy, problem, setProblem, attempt } = useAttempt();
+  const { busy, problem, setProblem, attempt } = useAttempt((error) => explainFailure(error, t));
   const hint = t(messages.codeHint, { digits: CODE_LENGTH, minutes: CODE_LIFETIME_MINUTES });
   useBackButton(onChangeEmail);
 

@@ -8,7 +8,8 @@ import { welcomeMessages as messages } from '../../../../shared/app/i18n/message
 import { SPACE } from '../../../../shared/app/theme/tokens';
 import { emailSchema } from '../../model/signIn';
 import { asPlainText } from '../../model/typedText';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../useAttempt';
+import { explainFailure } from './signInRequests';
 
 interface EmailFormProps {
   initialEmail: string;
@@ -18,7 +19,7 @@ interface EmailFormProps {
 export function EmailForm({ initialEmail, sendCode }: EmailFormProps): ReactElement {
   const { t } = useI18n();
   const [typed, setTyped] = useState(initialEmail);
-  const { busy, problem, setProblem, attempt } = useAttempt();
+  const { busy, problem, setProblem, attempt } = useAttempt((error) => explainFailure(error, t));
 
   const submit = (): void => {
     const email = emailSchema.safeParse(asPlainText(typed)).data;

@@ -1,6 +1,4 @@
 import { useRef, useState } from 'react';
-import { useI18n } from '../../../../shared/app/i18n/i18n';
-import { explainFailure } from './signInRequests';
 
 interface Attempt {
   busy: boolean;
@@ -10,9 +8,8 @@ interface Attempt {
   attempt(work: () => Promise<void>): Promise<void>;
 }
 
-/** One sign-in request at a time, with its failure put into words. */
-export function useAttempt(): Attempt {
-  const { t } = useI18n();
+/** One request at a time, with its failure put into words. */
+export function useAttempt(explain: (error: unknown) => string): Attempt {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
@@ -22,7 +19,7 @@ export function useAttempt(): Attempt {
     running.current = true;
     setBusy(true);
     setProblem(null);
-    await work().catch((error: unknown) => setProblem(explainFailure(error, t)));
+    await work().catch((error: unknown) => setProblem(explain(error)));
     running.current = false;
     setBusy(false);
   }

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Page } from '../../../shared/app/components/Page';
+import { Screen } from '../../../shared/app/components/Screen';
+import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { AccountSettings, type AccountProps } from './settings/AccountSettings';
+import { AppearanceSettings } from './settings/AppearanceSettings';
+import { LearningSettings } from './settings/LearningSettings';
+
+export function SettingsScreen(account: AccountProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={useI18n().t(commonMessages.settings)} onBack={() => navigation.goBack()} />
+      <Page>
+        <LearningSettings />
+        <AppearanceSettings />
+        <AccountSettings {...account} />
+      </Page>
+    </Screen>
+  );
+}

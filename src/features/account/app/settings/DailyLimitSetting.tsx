@@ -1,0 +1,82 @@
+import { useId, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../../shared/app/components/AppText';
+import { FieldError } from '../../../../shared/app/components/FieldError';
+import { IconButton } from '../../../../shared/app/components/IconButton';
+import { Input } from '../../../../shared/app/components/Input';
+import { useI18n } from '../../../../shared/app/i18n/i18n';
+import { settingsMessages as messages } from '../../../../shared/app/i18n/messages/settings';
+import { themedStyles } from '../../../../shared/app/theme/theme';
+import { RADIUS } from '../../../../shared/app/theme/tokens';
+import { MAX_DAILY_NEW_LIMIT, profileSchema } from '../../model/profile';
+import { typedWholeNumber } from '../../model/typedText';
+import { useChangeProfile, useProfile } from '../profileState';
+import { SettingRow } from './SettingRow';
+
+const STEP = 5;
+
+const limitFrom = (typed: string): number | undefined =>
+  profileSchema.shape.dailyNewLimit.safeParse(typedWholeNumber(typed)).data;
+
+export function DailyLimitSetting(): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const remarkId = useId();
+  const { dailyNewLimit } = useProfile();
+  const changeProfile = useChangeProfile();
+  const [typing, setTyping] = useState<{ text: string; limitBefore: number } | null>(null);
+  const invalid = typing !== null && limitFrom(typing.text) === undefined;
+
+  // Stored as it is typed, as a number pad has no key to finish with. Bad text puts the earlier limit back.
+  const type = (text: string): void => {
+    const limitBefore = typing?.limitBefore ?? dailyNewLimit;
+    setTyping({ text, limitBefore });
+    void changeProfile({ dailyNewLimit: limitFrom(text) ?? limitBefore });
+  };
+  const step = (by: number): void => {
+    setTyping(null);
+    void changeProfile({ dailyNewLimit: Math.min(MAX_DAILY_NEW_LIMIT, Math.max(0, dailyNewLimit + by)) });
+  };
+
+  const stepper = (
+    <View style={[styles.stepper, invalid && styles.invalid]}>
+      <IconButton icon="remove" tone="accent" label={t(messages.fewer)} onPress={() => step(-STEP)} />
+      <Input
+        aria-label={t(messages.dailyLimit)}
+        aria-invalid={invalid}
+        aria-describedby={remarkId}
+        lang="en"
+        inputMode="numeric"
+        selectTextOnFocus
+        value={typing?.text ?? String(dailyNewLimit)}
+        onChangeText={type}
+        onBlur={() => invalid || setTyping(null)}
+        style={styles.number}
+      />
+      <IconButton icon="add" tone="accent" label={t(messages.more)} onPress={() => step(STEP)} />
+    </View>
+  );
+  return (
+    <SettingRow label={t(messages.dailyLimit)} control={stepper}>
+      {invalid ? (
+        <FieldError id={remarkId} text={t(messages.dailyLimitInvalid, { max: MAX_DAILY_NEW_LIMIT })} />
+      ) : (
+        <AppText id={remarkId} variant="caption" tone="muted">
+          {t(messages.dailyLimitHelp)}
+        </AppText>
+      )}
+    </SettingRow>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stepper: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.raised,
+  },
+  invalid: { borderColor: colors.danger },
+  number: { width: 52, fontWeight: '600', textAlign: 'center' },
+}));

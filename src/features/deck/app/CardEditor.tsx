@@ -1,0 +1,121 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '../../../shared/app/components/Button';
+import { Dialog } from '../../../shared/app/components/Dialog';
+import { FieldError } from '../../../shared/app/components/FieldError';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { Page } from '../../../shared/app/components/Page';
+import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { TextField } from '../../../shared/app/components/TextField';
+import { useToast } from '../../../shared/app/components/Toast';
+import { useWarnBeforeUnload } from '../../../shared/app/components/useWarnBeforeUnload';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { deckMessages as messages } from '../../../shared/app/i18n/messages/deck';
+import { useServices } from '../../../shared/app/store/services';
+import { MAX_DEFINITION_LENGTH, MAX_NOTE_LENGTH, type Card } from '../model/card';
+import type { CardEdit } from '../model/cardChanges';
+import { CardSummary } from './CardSummary';
+import { deleteCard, editCard, undoCardDeletion } from './cardWrites';
+
+const FIELDS = ['definition', 'note'] as const;
+type Field = (typeof FIELDS)[number];
+const MAX_LENGTHS: Record<Field, number> = { definition: MAX_DEFINITION_LENGTH, note: MAX_NOTE_LENGTH };
+
+export function CardEditor({ card }: { card: Card }): ReactElement {
+  const { t } = useI18n();
+  const { db } = useServices();
+  const navigation = useNavigation();
+  const toast = useToast();
+  // Only the fields that were typed in, so that the other follows what another device writes.
+  const [draft, setDraft] = useState<CardEdit>({});
+  const [failed, setFailed] = useState(false);
+  const [finished, setFinished] = useState(false);
+  const [onDiscard, setOnDiscard] = useState<(() => void) | null>(null);
+
+  const textOf = (field: Field): string => draft[field] ?? card[field];
+  const isTooLong = (field: Field): boolean => textOf(field).length > MAX_LENGTHS[field];
+  const unsaved = !finished && FIELDS.some((field) => textOf(field) !== card[field]);
+
+  useWarnBeforeUnload(unsaved);
+  usePreventRemove(unsaved, ({ data }) => setOnDiscard(() => () => navigation.dispatch(data.action)));
+  // Leaving waits for the render that lifts the guard above.
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  function finish(write: () => Promise<unknown>): void {
+    setFailed(false);
+    write().then(
+      () => setFinished(true),
+      () => setFailed(true),
+    );
+  }
+  const save = (): void =>
+    finish(async () => {
+      await editCard(db, card.id, draft);
+      // Another device deleted it meanwhile, and the edit shows that it is still wanted.
+      if (card.deleted) await undoCardDeletion(db, card.id);
+    });
+  const restore = (): void =>
+    void undoCardDeletion(db, card.id).catch(() => toast({ text: t(commonMessages.saveFailed) }));
+  const remove = (): void =>
+    finish(async () => {
+      await deleteCard(db, card.id);
+      toast({ text: t(messages.deleted), action: { label: t(commonMessages.undo), onPress: restore } });
+    });
+  const stay = (): void => setOnDiscard(null);
+  const discard = (): void => {
+    stay();
+    onDiscard?.();
+  };
+
+  const footer = (
+    <>
+      {failed && <FieldError text={t(commonMessages.saveFailed)} />}
+      <Button label={t(commonMessages.save)} disabled={!unsaved || FIELDS.some(isTooLong)} onPress={save} />
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t(messages.card)} onBack={() => navigation.goBack()}>
+        <IconButton
+          icon="trash-outline"
+          tone="danger"
+          label={t(messages.delete)}
+          onPress={unsaved ? () => setOnDiscard(() => remove) : remove}
+        />
+      </ScreenHeader>
+      <Page footer={footer}>
+        <CardSummary card={card} />
+        {FIELDS.map((field) => (
+          <TextField
+            key={field}
+            multiline
+            label={t(messages[field])}
+            placeholder={t(field === 'note' ? messages.notePlaceholder : messages.noDefinition)}
+            value={textOf(field)}
+            onChangeText={(text) => setDraft({ ...draft, [field]: text === card[field] ? undefined : text })}
+            error={
+              isTooLong(field) ? t(messages.tooLong, { length: textOf(field).length, limit: MAX_LENGTHS[field] }) : null
+            }
+          />
+        ))}
+      </Page>
+      {onDiscard && (
+        <Dialog
+          title={t(messages.discardTitle)}
+          body={t(messages.discardBody)}
+          onClose={stay}
+          actions={
+            <>
+              <Button label={t(messages.keepEditing)} onPress={stay} />
+              <Button kind="danger" label={t(messages.discard)} onPress={discard} />
+            </>
+          }
+        />
+      )}
+    </>
+  );
+}

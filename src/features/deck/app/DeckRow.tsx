@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Touchable } from '../../../shared/app/components/Touchable';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { deckMessages } from '../../../shared/app/i18n/messages/deck';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import type { ListedCard } from './searchDeck';
+import { StatusBadge } from './StatusBadge';
+
+interface DeckRowProps extends ListedCard {
+  onOpen: (cardId: string) => void;
+}
+
+export const DeckRow = memo(function DeckRow(props: DeckRowProps): ReactElement {
+  const { id, lang, lemma, reading, definition, status, onOpen } = props;
+  const styles = useStyles();
+  const { t } = useI18n();
+  return (
+    <Touchable onPress={() => onOpen(id)} style={styles.row}>
+      <View style={styles.firstLine}>
+        <View style={styles.word}>
+          <AppText variant="title" lang={lang} numberOfLines={1} style={styles.shrinks}>
+            {lemma}
+          </AppText>
+          {reading && reading !== lemma ? (
+            <AppText variant="caption" tone="muted" lang={lang} numberOfLines={1} style={styles.shrinks}>
+              {reading}
+            </AppText>
+          ) : null}
+        </View>
+        <StatusBadge status={status} />
+      </View>
+      <AppText sizePt={15} tone="muted" numberOfLines={1} style={!definition && styles.missing}>
+        {definition || t(deckMessages.noDefinition)}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    gap: 2,
+    marginHorizontal: SPACE.page,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  firstLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  word: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  shrinks: { flexShrink: 1 },
+  missing: { fontStyle: 'italic' },
+}));

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { useToast } from '../../../shared/app/components/Toast';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { deckMessages } from '../../../shared/app/i18n/messages/deck';
+import { useServices } from '../../../shared/app/store/services';
+import type { Lang } from '../../../shared/model/languages';
+import { localDay } from '../../../shared/model/time';
+import { ankiExport } from '../model/ankiExport';
+import { selectCards } from './cardTable';
+import { shareTextFile } from './shareTextFile';
+
+export function ExportButton({ lang }: { lang: Lang }): ReactElement {
+  const { t } = useI18n();
+  const { db } = useServices();
+  const toast = useToast();
+  const [busy, setBusy] = useState(false);
+
+  async function exportDeck(): Promise<void> {
+    setBusy(true);
+    try {
+      const cards = await selectCards(db, 'WHERE lang = ? AND deleted = 0 ORDER BY createdAt', [lang]);
+      await shareTextFile(`newsvocab-${lang}-${localDay(db.nowMs())}.txt`, ankiExport(lang, cards));
+    } catch {
+      toast({ text: t(deckMessages.exportFailed) });
+    }
+    setBusy(false);
+  }
+
+  return <IconButton icon="share-outline" label={t(deckMessages.export)} disabled={busy} onPress={exportDeck} />;
+}

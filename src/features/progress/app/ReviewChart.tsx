@@ -1,0 +1,62 @@
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { progressMessages as messages } from '../../../shared/app/i18n/messages/progress';
+import { directionStyle, languageProps } from '../../../shared/app/theme/script';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import type { ReviewDay } from './loadProgress';
+
+// The chart library is large, and only this screen needs it.
+const ReviewBars = lazy(async () => ({ default: (await import('./ReviewBars')).ReviewBars }));
+
+const PLOT_HEIGHT = 120;
+const AXIS_WIDTH = 34;
+
+export function ReviewChart({ days }: { days: ReviewDay[] }): ReactElement {
+  const { t, formatDate } = useI18n();
+  const [width, setWidth] = useState(0);
+  const counts = days.map(({ reviews }) => reviews);
+  const total = counts.reduce((sum, reviews) => sum + reviews, 0);
+  const summary = t(messages.chartSummary, { total, today: counts.at(-1) ?? 0, most: Math.max(...counts) });
+  const dates = [days[0], days[days.length / 2]].flatMap((at) => (at ? formatDate(at.day, 'dayMonthShort') : []));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      // A hidden tab measures as nothing.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      {/* The library lays out from the left only, so time runs that way in every language. */}
+      <View {...languageProps('en')} style={directionStyle('en')}>
+        <View style={styles.plot}>
+          <Suspense>
+            {width > 0 && <ReviewBars days={days} width={width} height={PLOT_HEIGHT} axisWidth={AXIS_WIDTH} />}
+          </Suspense>
+          {total === 0 && (
+            <AppText variant="caption" tone="muted" centred style={styles.empty}>
+              {t(messages.chartEmpty)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.dates}>
+          {[...dates, t(commonMessages.today)].map((date) => (
+            <AppText key={date} variant="caption" sizePt={12} tone="muted">
+              {date}
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { marginTop: SPACE.md },
+  plot: { height: PLOT_HEIGHT + 20, overflow: 'hidden' },
+  empty: { position: 'absolute', top: PLOT_HEIGHT * 0.75, start: AXIS_WIDTH, end: 0 },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, type Tone } from '../../../shared/app/components/AppText';
+import { Button } from '../../../shared/app/components/Button';
+import { Touchable } from '../../../shared/app/components/Touchable';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { reviewMessages as messages } from '../../../shared/app/i18n/messages/review';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { RADIUS, SPACE } from '../../../shared/app/theme/tokens';
+import type { Card } from '../../deck/model/card';
+import { RATINGS, type Rating } from '../model/reviewLog';
+import { roundedInterval } from '../model/roundedInterval';
+import { nextIntervalsDays } from '../model/scheduler';
+import { hasKeyboard } from './reviewKeys';
+
+const TONES: Record<Rating, Tone> = { again: 'danger', hard: 'ink', good: 'onAccent', easy: 'ink' };
+
+export function FlipButton({ onFlip }: { onFlip: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.place}>
+        <Button label={t(messages.showAnswer)} onPress={onFlip} style={styles.button} />
+        <KeyHint name={t(messages.spaceKey)} />
+      </View>
+    </View>
+  );
+}
+
+export function RatingButtons({ card, onRate }: { card: Card; onRate: (rating: Rating) => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const intervalsDays = nextIntervalsDays(card);
+  return (
+    <View style={styles.bar}>
+      {RATINGS.map((rating, index) => {
+        const { unit, count } = roundedInterval(intervalsDays[rating]);
+        const [name, interval] = [t(messages[rating]), t(messages[unit], { count })];
+        return (
+          <View key={rating} style={styles.place}>
+            <Touchable onPress={() => onRate(rating)} style={[styles.button, styles.rating, styles[rating]]}>
+              <AppText variant="label" sizePt={15} tone={TONES[rating]} centred>
+                {name}
+              </AppText>
+              <AppText variant="caption" sizePt={12} tone={rating === 'good' ? 'onAccent' : 'muted'} centred>
+                {interval}
+              </AppText>
+            </Touchable>
+            <KeyHint name={String(index + 1)} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function KeyHint({ name }: { name: string }): ReactElement | null {
+  const styles = useStyles();
+  if (!hasKeyboard()) return null;
+  return (
+    <AppText aria-hidden variant="caption" sizePt={11} tone="muted" centred style={styles.key}>
+      {name}
+    </AppText>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { flexDirection: 'row', gap: 6 },
+  place: { flex: 1, gap: 6 },
+  button: { flexGrow: 1, minHeight: 60 },
+  rating: {
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.raised,
+  },
+  again: { borderColor: colors.danger },
+  hard: {},
+  good: { borderColor: colors.accent, backgroundColor: colors.accent },
+  easy: {},
+  key: {
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 3,
+    backgroundColor: colors.sunken,
+  },
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { deckMessages } from '../../../shared/app/i18n/messages/deck';
+import { reviewMessages } from '../../../shared/app/i18n/messages/review';
+import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { CardGrammar, CardWord } from '../../deck/app/CardWord';
+import { MarkedSentence } from '../../deck/app/MarkedSentence';
+import type { Card } from '../../deck/model/card';
+import { blankedSentence } from '../../deck/model/cloze';
+
+export function CardFront({ card, onFlip }: { card: Card; onFlip: () => void }): ReactElement {
+  const styles = useStyles();
+  const hint = useI18n().t(reviewMessages.showAnswer);
+  // A keyboard has the button under the card, so this adds no stop for it.
+  return (
+    <Pressable tabIndex={-1} accessibilityHint={hint} onPress={onFlip} style={styles.face}>
+      <CardWord card={card} centred />
+      <View style={styles.rule} />
+      <AppText variant="reading" lang={card.lang} centred>
+        {blankedSentence(card)}
+      </AppText>
+    </Pressable>
+  );
+}
+
+export function CardBack({ card }: { card: Card }): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { readingSizePt } = useTheme();
+  return (
+    <View style={styles.face}>
+      <View style={styles.word}>
+        <CardWord card={card} centred />
+        <CardGrammar card={card} centred />
+      </View>
+      <AppText
+        variant="title"
+        sizePt={Math.round(readingSizePt * 1.25)}
+        tone={card.definition ? 'accent' : 'muted'}
+        centred
+      >
+        {card.definition || t(deckMessages.noDefinition)}
+      </AppText>
+      <View style={styles.rule} />
+      <MarkedSentence card={card} centred />
+      {card.example ? (
+        <View style={styles.aside}>
+          <AppText variant="kicker" tone="muted" centred>
+            {t(deckMessages.example)}
+          </AppText>
+          <AppText variant="reading" tone="muted" lang={card.lang} centred>
+            {card.example}
+          </AppText>
+        </View>
+      ) : null}
+      {card.note ? (
+        <View style={styles.aside}>
+          <AppText variant="kicker" tone="muted" centred>
+            {t(deckMessages.note)}
+          </AppText>
+          <AppText sizePt={readingSizePt - 1} tone="muted" centred>
+            {card.note}
+          </AppText>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.page,
+    paddingBottom: SPACE.xl,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  word: { gap: SPACE.xs },
+  rule: { width: 40, height: 2, alignSelf: 'center', backgroundColor: colors.rule },
+  aside: { gap: 2 },
+}));

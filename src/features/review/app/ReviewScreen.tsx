@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { IconButton } from '../../../shared/app/components/IconButton';
+import { Meter } from '../../../shared/app/components/Meter';
+import { Pending } from '../../../shared/app/components/Pending';
+import { Screen } from '../../../shared/app/components/Screen';
+import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { commonMessages } from '../../../shared/app/i18n/messages/common';
+import { reviewMessages as messages } from '../../../shared/app/i18n/messages/review';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { useProfile } from '../../account/app/profileState';
+import type { Queue } from '../model/queue';
+import { FlipButton, RatingButtons } from './AnswerBar';
+import { CaughtUp } from './CaughtUp';
+import { Flashcard } from './Flashcard';
+import { useReviewKeys } from './reviewKeys';
+import { useQueue } from './useQueue';
+import { useReviewSession } from './useReviewSession';
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useI18n();
+  const { studyLang } = useProfile();
+  const query = useQueue();
+  return (
+    <Screen inTabs>
+      {query.queue && !query.isError ? (
+        <Session key={studyLang} stored={query.queue} />
+      ) : (
+        <>
+          <ScreenHeader title={t(commonMessages.review)} />
+          <Pending query={query} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function Session({ stored }: { stored: Queue }): ReactElement {
+  const { t } = useI18n();
+  const session = useReviewSession(stored);
+  const { queue, card, flipped, flip, rate, undo } = session;
+  useReviewKeys(session);
+  return (
+    <>
+      <ScreenHeader title={t(commonMessages.review)}>
+        {undo && <IconButton icon="arrow-undo-outline" label={t(messages.undoRating)} onPress={undo} />}
+      </ScreenHeader>
+      <View style={styles.body}>
+        {queue.dueCount + queue.reviewedToday > 0 && <Tally queue={queue} />}
+        {card && <Flashcard card={card} flipped={flipped} onFlip={flip} />}
+        {card && (flipped ? <RatingButtons card={card} onRate={rate} /> : <FlipButton onFlip={flip} />)}
+        {/* The next due time is known only once the last rating is stored. */}
+        {stored.dueCount === 0 && <CaughtUp queue={stored} />}
+      </View>
+    </>
+  );
+}
+
+function Tally({ queue: { dueCount, reviewedToday } }: { queue: Queue }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <View style={styles.tally}>
+      <View style={styles.figures}>
+        <AppText variant="label" sizePt={14}>
+          {t(messages.dueCount, { count: dueCount })}
+        </AppText>
+        {reviewedToday > 0 && (
+          <AppText variant="caption" tone="muted">
+            {t(messages.doneToday, { count: reviewedToday })}
+          </AppText>
+        )}
+      </View>
+      <Meter share={reviewedToday / (reviewedToday + dueCount)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, maxHeight: 760, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  tally: { gap: SPACE.sm, paddingHorizontal: SPACE.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+});

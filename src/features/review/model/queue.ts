@@ -1,0 +1,55 @@
+import { nextLocalMidnightMs } from '../../../shared/model/time';
+import type { Card } from '../../deck/model/card';
+import type { Schedule } from '../../deck/model/cardSchedule';
+import { dueFromMs } from '../../deck/model/dueTime';
+
+/** What the deck holds at one moment, in one language. */
+export interface QueueFacts {
+  /** The first few of each kind, the longest waiting first. */
+  learning: Card[];
+  review: Card[];
+  unseen: Card[];
+  learningCount: number;
+  reviewCount: number;
+  unseenCount: number;
+  introducedToday: number;
+  reviewedToday: number;
+  /** The first card of each status that is not due yet. */
+  upcoming: Pick<Schedule, 'status' | 'dueAt'>[];
+}
+
+export interface Queue {
+  /** The head of the queue. */
+  cards: Card[];
+  dueCount: number;
+  /** New cards beyond the daily limit. */
+  heldBackCount: number;
+  reviewedToday: number;
+  /** When another card becomes due, if one ever will. */
+  nextDueMs: number | null;
+}
+
+/** Forgotten cards come first, as minutes matter to them; new cards come last. */
+export function buildQueue(facts: QueueFacts, dailyNewLimit: number, nowMs: number): Queue {
+  const newCount = Math.min(facts.unseenCount, Math.max(0, dailyNewLimit - facts.introducedToday));
+  const heldBackCount = facts.unseenCount - newCount;
+  const dueTimesMs = facts.upcoming.map(dueFromMs);
+  if (heldBackCount > 0 && dailyNewLimit > 0) dueTimesMs.push(nextLocalMidnightMs(nowMs));
+  return {
+    cards: [...facts.learning, ...facts.review, ...facts.unseen.slice(0, newCount)],
+    dueCount: facts.learningCount + facts.reviewCount + newCount,
+    heldBackCount,
+    reviewedToday: facts.reviewedToday,
+    nextDueMs: dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null,
+  };
+}
+
+/** One showing of a card. A rating moves `dueAt`, so a card that returns has a new turn. */
+export const turnOf = (card: Pick<Card, 'id' | 'dueAt'>): string => `${card.id} ${card.dueAt}`;
+
+/** The queue as it will be once the ratings of these turns are stored. */
+export function withoutTurns(queue: Queue, turns: readonly string[]): Queue {
+  const cards = queue.cards.filter((card) => !turns.includes(turnOf(card)));
+  const taken = queue.cards.length - cards.length;
+  return { ...queue, cards, dueCount: queue.dueCount - taken, reviewedToday: queue.reviewedToday + taken };
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Platform, Switch } from 'react-native';
+import { useTheme } from '../theme/theme';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The platform's switch in the theme's colours. */
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ false: colors.outline, true: colors.accent }}
+      thumbColor={colors.raised}
+      {...(Platform.OS === 'web' && { activeThumbColor: colors.raised, style: { height: 28 } })}
+    />
+  );
+}
