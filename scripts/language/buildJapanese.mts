@@ -49,6 +49,8 @@ const entries = readdirSync(ipadic)
   })
   // Digits and Latin letters are never looked up: the text has them half-width.
   .filter(({ surface }) => !/[０-９Ａ-Ｚａ-ｚ\s]/.test(surface))
+  // The literary きたる would take 来られる from くる.
+  .filter(({ base, conjugation }) => !(base === '来る' && conjugation.startsWith('五段')))
   // Without the phrase により, the adverb would be taken for its verb.
   .filter(({ surface, pos }) => !(surface === 'より' && pos === '副詞'))
   .filter(({ surface, pos }) => !(/^(助詞|連体詞|接続詞)$/.test(pos ?? '') && TRANSPARENT_PHRASE.test(surface)));
@@ -85,10 +87,12 @@ writeWordTable(
 );
 
 const [, ...connections] = linesOf('matrix.def');
-writeAsset(
-  'ja-connections.bin',
-  Buffer.from(Int16Array.from(connections, (line) => Number(line.split(' ')[2])).buffer),
-);
+const connectionCosts = Int16Array.from(connections, (line) => {
+  // A time word seldom takes a suffix: in 明日家に and 一日中雨が the next character is a word, read いえ and あめ.
+  const isUnlikely = /^(1305|1314) 1298 /.test(line);
+  return Number(line.split(' ')[2]) + (isUnlikely ? 4000 : 0);
+});
+writeAsset('ja-connections.bin', Buffer.from(connectionCosts.buffer));
 
 const kindOf = ({ kinds }: Headword): string => {
   if (/^adjectival nouns/.test(kinds)) return 'ADJ';

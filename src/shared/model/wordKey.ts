@@ -11,7 +11,13 @@ const ARABIC_VOWEL_MARKS_AND_TATWEEL = /[\u064B-\u0652]|\u0670|\u0640/g;
  * Accents count (papa, papá), and so does case in German (Essen, essen).
  */
 export function wordKey(lang: Lang, lemma: string): string {
-  const plain = lemma.replace(INVISIBLE, '').replace(APOSTROPHES, "'").replace(/\s+/g, ' ').trim();
+  const plain = lemma
+    .replace(INVISIBLE, '')
+    .normalize('NFKC')
+    .replace(APOSTROPHES, "'")
+    .replace(/\u2010/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
   const cased = lang === 'de' ? plain : plain.toLowerCase();
   if (lang === 'ru') return cased.normalize('NFD').replace(RUSSIAN_STRESS, '').normalize('NFC').replace(/ё/g, 'е');
   if (lang === 'ar') return cased.normalize('NFC').replace(ARABIC_VOWEL_MARKS_AND_TATWEEL, '').replace(/ٱ/g, 'ا');

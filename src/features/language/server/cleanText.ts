@@ -63,10 +63,10 @@ export function cleanText(written: string): CleanText {
       ends.push(index + character.length);
     }
   }
-  const offset = (at: number): number => starts[at] ?? source.length;
+  // Where two spans share a character, such as a ligature, the first keeps it.
+  const startOf = (at: number): number => Math.max(starts[at] ?? source.length, ends[at - 1] ?? 0);
   return {
     text: plainMarks(text),
-    // A span that ends inside a ligature leaves it to the next one, so spans never overlap.
-    sourceSpan: (start, end) => [offset(start), Math.min(ends[end - 1] ?? 0, offset(end))],
+    sourceSpan: (start, end) => [startOf(start), ends[end - 1] ?? 0],
   };
 }

@@ -1,10 +1,10 @@
 import type { Level } from '../../../shared/model/levels';
 
-/** On the meter's scale, where 1 is CEFR A1 and 6 is C2. Neighbours overlap, as the levels of real texts do. */
+/** On the meter's scale, where CEFR A2 is about 2, B2 about 4 and C1 about 5. Neighbours overlap, as the levels of real texts do. */
 export const LEVEL_BANDS: Record<Level, { min: number; max: number }> = {
-  beginner: { min: 0, max: 3 },
-  intermediate: { min: 2.4, max: 4.6 },
-  advanced: { min: 3.5, max: 7 },
+  beginner: { min: 0, max: 2.9 },
+  intermediate: { min: 2.5, max: 4.9 },
+  advanced: { min: 3.7, max: 7.5 },
 };
 
 /** Zero inside the level's band, negative when the text is too easy, positive when it is too hard. */

@@ -15,15 +15,15 @@ export interface Calibration {
 /** Makes the same stories measure the same on average. `scripts/language/measureLevels.mts` prints it. */
 export const CALIBRATION: Record<Lang, Calibration> = {
   en: { wordsPerEnglishWord: 1, zipfShift: 0 },
-  es: { wordsPerEnglishWord: 1.14, zipfShift: 0.22 },
-  fr: { wordsPerEnglishWord: 1.19, zipfShift: 0.28 },
-  de: { wordsPerEnglishWord: 1, zipfShift: 0.5 },
-  pt: { wordsPerEnglishWord: 1.04, zipfShift: 0.12 },
-  ru: { wordsPerEnglishWord: 0.91, zipfShift: 0.7 },
-  zh: { wordsPerEnglishWord: 0.98, zipfShift: 0.27 },
+  es: { wordsPerEnglishWord: 1.14, zipfShift: 0.23 },
+  fr: { wordsPerEnglishWord: 1.19, zipfShift: 0.29 },
+  de: { wordsPerEnglishWord: 1.01, zipfShift: 0.5 },
+  pt: { wordsPerEnglishWord: 1.04, zipfShift: 0.15 },
+  ru: { wordsPerEnglishWord: 0.91, zipfShift: 0.71 },
+  zh: { wordsPerEnglishWord: 0.98, zipfShift: -0.66 },
   ja: { wordsPerEnglishWord: 1.12, zipfShift: 0.52 },
-  hi: { wordsPerEnglishWord: 1.23, zipfShift: 0.21 },
-  ar: { wordsPerEnglishWord: 0.92, zipfShift: 0.39 },
+  hi: { wordsPerEnglishWord: 1.24, zipfShift: 0.2 },
+  ar: { wordsPerEnglishWord: 0.92, zipfShift: 0.38 },
 };
 
 /** Words commoner than the first cost nothing; words rarer than the second all cost the same. */
@@ -35,6 +35,8 @@ const WEIGHTS: Partial<Record<Pos, number>> = { NOUN: 1, VERB: 1, ADJ: 1.4, ADV:
 const MEMORY_WORDS = 60;
 /** A lone short sentence is judged by how many hard words it has: their share would be mostly chance. */
 const SHORTEST_SAMPLE_WORDS = 20;
+const CHARACTER_SHARE = 0.8;
+const UNLISTED_ZIPF = 2.5;
 const COMPOUND_PENALTY_ZIPF = 0.6;
 
 const SENTENCE_LENGTH_WEIGHT = 0.62;
@@ -49,6 +51,12 @@ function compoundZipf(frequency: Frequency, word: string, shortestPart: number):
     if (second > best) best = Math.max(best, Math.min(frequency(word.slice(0, at).replace(/[s-]$/, '')), second));
   }
   return best - COMPOUND_PENALTY_ZIPF;
+}
+
+/** A Chinese word is mostly as hard as its rarest character. */
+function chineseZipf(frequency: Frequency, word: string): number {
+  const rarestCharacter = Math.min(...[...word].map(frequency));
+  return CHARACTER_SHARE * rarestCharacter + (1 - CHARACTER_SHARE) * Math.max(frequency(word), UNLISTED_ZIPF);
 }
 
 /** The length of the sentence that the average word stands in, so a few short ones do not hide the long ones. */
@@ -75,6 +83,7 @@ export function levelSigns(
 ): { sentenceLength: number; rarity: number } {
   const frequency = loadFrequency(lang);
   const zipfOf = (surface: string, { lemma }: Token): number => {
+    if (lang === 'zh') return chineseZipf(frequency, lemma);
     const word = lang === 'ja' ? lemma.replace(/(?<=.)する$/, '') : lemma;
     return Math.max(frequency(surface), frequency(word)) || compoundZipf(frequency, word, writesSpaces(lang) ? 4 : 1);
   };

@@ -57,7 +57,7 @@ export function loadLanguage(): Language {
     const entry = lexicon.find(lower, pos);
     if (entry) return entry.lemma;
     if (/^\p{Lu}{2,}$/u.test(written)) return written;
-    return isListed(lower) && !/s$|ed$|ing$/.test(lower) ? lower : guessLemma(lower, pos);
+    return isListed(lower) && !/s$|ed$|ing$/.test(lower) ? lower : guessLemma(lower, pos, frequency);
   }
 
   function knowsWord(written: string): boolean {

@@ -1,4 +1,5 @@
 import type { Pos } from '../../../../shared/model/tokens';
+import type { Frequency } from '../frequency';
 import { wordSet } from '../wordSet';
 import { loadWordTable } from '../wordTable';
 
@@ -75,13 +76,19 @@ export function loadLexicon(): Lexicon {
   return { isHeadword: (word) => table.has(word), find };
 }
 
-/** The dictionary form of a word that no dictionary has, by the regular rules. */
-export function guessLemma(form: string, pos: Pos): string {
+/** The dictionary form of a word that WordNet lacks: its commonest stem, or else the regular one. */
+export function guessLemma(form: string, pos: Pos, frequency: Frequency): string {
+  if ((pos !== 'VERB' && pos !== 'NOUN') || OWN_LEMMAS.has(form) || /(?:ss|us|is|ics)$|^..s$/.test(form)) return form;
+  const stems = (INFLECTIONS[pos] ?? []).map(([ending, replacement]) => form.replace(ending, replacement));
+  const [commonest] = stems
+    .filter((stem) => stem !== form && stem.length > 2 && frequency(stem) > 0)
+    .sort((a, b) => frequency(b) - frequency(a));
+  if (commonest) return commonest;
+
   if (pos === 'VERB' && /...(?:ed|ing)$/.test(form)) {
     const stem = form.replace(/ied$/, 'y').replace(/(?:ed|ing)$/, '');
     if (/([^aeiouslfz])\1$/.test(stem)) return stem.slice(0, -1);
     return /(?:[iy][sz]|[^aeo]at|[cuv]|[^aeiou]l|[^n]g)$/.test(stem) && !stem.endsWith('ll') ? `${stem}e` : stem;
   }
-  if ((pos !== 'VERB' && pos !== 'NOUN') || OWN_LEMMAS.has(form) || /(?:ss|us|is|ics)$|^..s$/.test(form)) return form;
   return form.replace(/(?<=...)ies$/, 'ys').replace(/(?<=x|ch|sh|ss)es$|s$/, '');
 }

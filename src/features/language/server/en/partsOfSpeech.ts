@@ -2,8 +2,12 @@ import model from 'wink-eng-lite-web-model';
 import winkNLP from 'wink-nlp';
 import { PARTS_OF_SPEECH, type Pos } from '../../../../shared/model/tokens';
 import type { Word } from '../language';
-import type { Lexicon } from './lexicon';
-import { correctTags } from './tagCorrections';
+import { OPEN_CLASSES, type Lexicon } from './lexicon';
+import { placesOf } from './place';
+import { correctedTag } from './tagCorrections';
+
+const FREQUENT_USES = 40;
+const FUNCTION_WORD = /^(?:the|an?|and|of|to|for|from|with|into|at|as|its|his|her|their|this|that|against|amid)$/;
 
 export type Tagger = (sentence: string, words: readonly Word[]) => Pos[];
 
@@ -27,5 +31,31 @@ export function createTagger(lexicon: Lexicon): Tagger {
     });
   }
 
-  return (sentence, words) => correctTags(lexicon, sentence, words, winkTags(sentence, words));
+  /** In A Headline Like This capitals say nothing, so ordinary words lose theirs. */
+  function inSentenceCase(sentence: string, words: readonly Word[]): [string, readonly Word[]] {
+    const isOrdinary = (text: string): boolean => {
+      const lower = text.toLowerCase();
+      const uses = Math.max(...OPEN_CLASSES.map((pos) => lexicon.find(lower, pos)?.uses ?? -1));
+      return uses > (lexicon.isHeadword(text) ? FREQUENT_USES : 0) || FUNCTION_WORD.test(lower);
+    };
+    const long = words.filter(({ text }) => /^\p{L}{4}/u.test(text));
+    if (long.length < 3 || long.some(({ text }) => /^\p{Ll}/u.test(text)) || sentence.endsWith('.'))
+      return [sentence, words];
+    const lowered = words.map((word, at) =>
+      at > 0 && /^[A-Z][a-z'-]*$/.test(word.text) && isOrdinary(word.text)
+        ? { ...word, text: word.text.toLowerCase() }
+        : word,
+    );
+    return [
+      lowered.reduce((text, word) => text.slice(0, word.start) + word.text + text.slice(word.end), sentence),
+      lowered,
+    ];
+  }
+
+  return (written, writtenWords) => {
+    const [sentence, words] = inSentenceCase(written, writtenWords);
+    return placesOf(sentence, words, winkTags(sentence, words)).map(
+      (place) => (place.pos = correctedTag(lexicon, place)),
+    );
+  };
 }

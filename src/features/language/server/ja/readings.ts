@@ -1,3 +1,4 @@
+import { readByStem } from './kana';
 import type { Morpheme } from './morphemes';
 
 /** A spelling with several readings, and the neighbours that choose one. The first rule that fits is taken. */
@@ -43,6 +44,7 @@ const RULES: Rule[] = [
   ['今日', 'こんにち', { after: /^(?:では|的)/ }],
   ['今日', 'きょう', {}],
   ['後', 'あと', { before: /[たのだ]$/ }],
+  ['その間', 'そのあいだ', {}],
   ['間', 'あいだ', { before: /[のるい]$/ }],
   ['他', 'ほか', { before: /(?<!その)$/, after: /^[のにはも、]/ }],
   ['米', 'こめ', { before: /(?<!\p{sc=Han})$/u, after: /^[をがはもや]/ }],
@@ -68,17 +70,6 @@ const RULES: Rule[] = [
 const RULES_BY_TEXT = new Map(RULES.map(([text]) => [text, RULES.filter(([other]) => other === text)]));
 const CONTEXT_LENGTH = 24;
 
-/** A counter's sound changes with the number before it; a card shows its plain reading. */
-export const COUNTER_READINGS: Partial<Record<string, string>> = {
-  人: 'にん',
-  日: 'にち',
-  日間: 'にちかん',
-  分: 'ふん',
-  本: 'ほん',
-  匹: 'ひき',
-  杯: 'はい',
-};
-
 /** IPADIC chooses among readings by part of speech alone, so it cannot tell 調査を行った from 駅へ行った. */
 export function readInContext(sentence: string, morpheme: Morpheme): Morpheme {
   const rules = RULES_BY_TEXT.get(morpheme.text);
@@ -89,4 +80,16 @@ export function readInContext(sentence: string, morpheme: Morpheme): Morpheme {
     ([, , { before, after }]) => (before?.test(textBefore) ?? true) && (after?.test(textAfter) ?? true),
   );
   return rule ? { ...morpheme, reading: rule[1], lemma: rule[2].lemma ?? morpheme.lemma } : morpheme;
+}
+
+/** A counter's sound changes with the number before it; a card shows its plain reading. */
+const COUNTER_READINGS = new Map(
+  Object.entries({ 人: 'にん', 日: 'にち', 日間: 'にちかん', 分: 'ふん', 本: 'ほん', 匹: 'ひき', 杯: 'はい' }),
+);
+
+export function lemmaReadingOf({ text, lemma, reading }: Morpheme, previous?: Morpheme): string | undefined {
+  if (previous?.tag.startsWith('名詞,数') && COUNTER_READINGS.has(text)) return COUNTER_READINGS.get(text);
+  const regular = reading && readByStem(text, reading, lemma);
+  // The one verb whose kanji changes its sound as it inflects.
+  return /(?<!出)来る$/.test(lemma) ? regular?.replace(/[きこ]る$/, 'くる') : regular;
 }

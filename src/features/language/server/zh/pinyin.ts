@@ -102,6 +102,7 @@ const BY_CONTEXT: Record<string, (context: Context) => string> = {
   都: () => 'dōu',
   处: ({ after }) => (/^(?:以|在|于)$/.test(after.text) ? 'chǔ' : 'chù'),
   场: () => 'chǎng',
+  起来: () => 'qǐ lai',
   地方: () => 'dì fang',
   东西: ({ after }) => (/^(?:方向|走向|两|南北|部)/.test(after.text) ? 'dōng xī' : 'dōng xi'),
   大意: (context) => (graded(context) ? 'dà yi' : 'dà yì'),

@@ -6,6 +6,7 @@ import { isTransliteration, NUMERAL, STANDS_ALONE } from './characters';
 import type { Lexicon } from './lexicon';
 
 const LONGEST_NAME = 9;
+const CLASSIFIER_AND_NOUN = /^(?:[个种只条张名位家本间](?![月子])\p{sc=Han}|[万千余多][人年名元])$/u;
 
 export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] {
   const jieba = Jieba.withDict(readLanguageAsset('zh-segments.txt'));
@@ -22,11 +23,19 @@ export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] 
     return length;
   }
 
+  /** After a number, 个人 and 种树 are a classifier and a noun. */
+  function splitClassifiers(pieces: readonly string[], afterDigit: boolean): string[] {
+    return pieces.flatMap((piece, at) => {
+      const isCounted = at === 0 ? afterDigit : NUMERAL.test(pieces[at - 1] ?? '');
+      return isCounted && CLASSIFIER_AND_NOUN.test(piece) ? [...piece] : [piece];
+    });
+  }
+
   /** The dictionary leaves the words that it lacks in pieces: foreign names, long numbers and new compounds. */
   function joinUnlisted(pieces: readonly string[]): string[] {
     const words: string[] = [];
     for (let at = 0; at < pieces.length;) {
-      const number = runLength(pieces, at, (piece) => NUMERAL.test(piece));
+      const number = runLength(pieces, at, (piece) => piece === '第' || NUMERAL.test(piece));
       const name = runLength(pieces, at, (piece) => isTransliteration(piece + piece) && mayBeInName(piece));
       const isWholeName = name > 1 && pieces.slice(at, at + name).some((piece) => lexicon(piece)?.glosses !== 'N');
       const whole = Math.max(number, isWholeName ? name : 0);
@@ -45,7 +54,9 @@ export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] 
       .flatMap(splitUnit);
     for (const { 0: run, index } of sentence.matchAll(/\p{sc=Han}+/gu)) {
       let start = index;
-      for (const text of joinUnlisted(jieba.cut(run, false))) {
+      for (const text of joinUnlisted(
+        splitClassifiers(jieba.cut(run, false), /\d ?$/.test(sentence.slice(Math.max(0, index - 2), index))),
+      )) {
         words.push({ start, end: start + text.length, text });
         start += text.length;
       }

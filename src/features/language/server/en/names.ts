@@ -1,0 +1,60 @@
+import type { Pos } from '../../../../shared/model/tokens';
+import { wordSet } from '../wordSet';
+import { OPEN_CLASSES, type Lexicon } from './lexicon';
+import {
+  BE,
+  FAMILIAR_USES,
+  isArticle,
+  isCapitalised,
+  isNominal,
+  isOneOf,
+  likeliest,
+  usesAs,
+  type Place,
+} from './place';
+
+const OFFICES = wordSet('president minister senator judge chief justice secretary governor mayor professor emperor');
+const TITLES = new Set([...OFFICES, ...wordSet('mr mrs ms miss dr sir dame pope saint st')]);
+const MONTHS = wordSet('may march august');
+const SAYING = wordSet('said says told');
+const PROPER_ADJECTIVE = /(?:an|sh|ese|ic|ch|i|ss|ek|ab|rn|ist)$/;
+const ORDINARY_SUFFIX = /(?:tion|ment|ity|ism|ness|ship|[ae]nce|ology|ary|ical|ional|ous|ive)s?$/;
+
+function isProperAdjective(lexicon: Lexicon, { written, lower, before, after }: Place): boolean {
+  if (!PROPER_ADJECTIVE.test(lower) || !lexicon.find(written, 'ADJ') || isOneOf(TITLES, before)) return false;
+  return isNominal(after) || !lexicon.find(written, 'NOUN') || isOneOf(BE, before);
+}
+
+/** Whether a capitalised word that the dictionary also has in lower case is that ordinary word here. */
+function isOrdinary(lexicon: Lexicon, place: Place, pos: Pos): boolean {
+  const { written, lower, before, after } = place;
+  if (ORDINARY_SUFFIX.test(lower) || OFFICES.has(lower)) return true;
+  const isPlural = pos === 'NOUN' && lexicon.find(lower, pos)?.lemma !== lower;
+  const isAlsoName = lexicon.isHeadword(written);
+  const isFamiliar = usesAs(lexicon, place, pos) >= FAMILIAR_USES;
+
+  if (place.opensSentence && !isCapitalised(after)) {
+    if (isOneOf(SAYING, after) && !isPlural) return isFamiliar && !isAlsoName;
+    return isFamiliar || (!isAlsoName && (isPlural || isOneOf(BE, after) || pos !== 'NOUN'));
+  }
+
+  let first = place;
+  while (first.before && isCapitalised(first.before) && !isArticle(first.before)) first = first.before;
+  if (isOneOf(TITLES, before)) return false;
+  // "The National Assembly" is made of words; "George Bush" has no article.
+  if (isArticle(first.before)) return isFamiliar || isPlural || !isAlsoName;
+  const endsRun = !isCapitalised(after);
+  const mayBeSurname = endsRun && before?.pos === 'PROPN';
+  const standsAlone = endsRun && first === place && after?.lower !== 'of';
+  return isFamiliar && !isAlsoName && !mayBeSurname && !standsAlone;
+}
+
+/** wink calls nearly every capitalised word a name, but a learner wants "Minister", "British" and "Bananas" explained. */
+export function nameOrWord(lexicon: Lexicon, place: Place): Pos {
+  const { written, lower, after } = place;
+  if (isProperAdjective(lexicon, place)) return 'ADJ';
+  if (MONTHS.has(lower) || lower.length < 3 || (written === written.toUpperCase() && lower.length < 5)) return 'PROPN';
+  const pos =
+    likeliest(lexicon, place, isNominal(after) ? ['NOUN', 'ADJ'] : ['NOUN']) ?? likeliest(lexicon, place, OPEN_CLASSES);
+  return pos && (!isCapitalised(place) || isOrdinary(lexicon, place, pos)) ? pos : 'PROPN';
+}

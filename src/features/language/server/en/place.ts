@@ -1,0 +1,65 @@
+import type { Pos } from '../../../../shared/model/tokens';
+import type { Word } from '../language';
+import { wordSet } from '../wordSet';
+import { CLITIC, type Lexicon } from './lexicon';
+
+/** A word among its neighbours. Punctuation parts them: `before` and `after` are then missing. */
+export interface Place {
+  written: string;
+  lower: string;
+  pos: Pos;
+  opensSentence: boolean;
+  isPossessive: boolean;
+  before?: Place;
+  after?: Place;
+}
+
+/** From this many uses in WordNet's tagged texts, a sense is an everyday one. */
+export const FAMILIAR_USES = 4;
+export const BE = wordSet('am is are was were be been being');
+export const HAVE = wordSet('have has had having');
+
+const CONTRACTS_WITH_IS = /^(?:it|s?he|t?here|that|wh\w+|how|let|\w*(?:one|body|thing))'s$/i;
+const ARTICLES = wordSet('the a an my your his its our their whose');
+const OBJECT_PRONOUNS = wordSet('them him us me it this these those');
+
+export const isOneOf = (words: ReadonlySet<string>, place?: Place): boolean => words.has(place?.lower ?? '');
+export const isTagged = (place: Place | undefined, ...tags: Pos[]): boolean => !!place && tags.includes(place.pos);
+export const isNominal = (place?: Place): boolean => isTagged(place, 'NOUN', 'PROPN', 'ADJ');
+export const isCapitalised = (place?: Place): boolean => /^\p{Lu}/u.test(place?.written ?? '');
+export const isArticle = (place?: Place): boolean => isOneOf(ARTICLES, place);
+export const opensObject = (place?: Place): boolean => isArticle(place) || isOneOf(OBJECT_PRONOUNS, place);
+
+export function pastAdverbs(from: Place, side: 'before' | 'after'): Place | undefined {
+  let place = from[side];
+  while (place && (place.pos === 'ADV' || place.lower === 'not')) place = place[side];
+  return place;
+}
+
+/** -1 if the word cannot be this part of speech. */
+export const usesAs = (lexicon: Lexicon, { lower }: Place, pos: Pos): number => lexicon.find(lower, pos)?.uses ?? -1;
+
+export function likeliest(lexicon: Lexicon, place: Place, candidates: readonly Pos[]): Pos | undefined {
+  const uses = candidates.map((pos) => usesAs(lexicon, place, pos));
+  return Math.max(...uses) < 0 ? undefined : candidates[uses.indexOf(Math.max(...uses))];
+}
+
+export function placesOf(sentence: string, words: readonly Word[], tags: readonly Pos[]): Place[] {
+  const places: Place[] = [];
+  words.forEach(({ text, start }, at) => {
+    const gap = sentence.slice(words[at - 1]?.end ?? 0, start);
+    const before = /^[ $£€-]+$/.test(gap) ? places.at(-1) : undefined;
+    const place: Place = {
+      written: text.replace(/'s$/, ''),
+      lower: text.replace(CLITIC, '').toLowerCase(),
+      pos: tags[at] ?? 'X',
+      opensSentence: at === 0 || /[:“"]\s?$/.test(gap),
+      isPossessive: text.endsWith("'s") && !CONTRACTS_WITH_IS.test(text),
+      before,
+      after: undefined,
+    };
+    if (before) before.after = place;
+    places.push(place);
+  });
+  return places;
+}

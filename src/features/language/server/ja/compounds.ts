@@ -1,0 +1,81 @@
+import type { Pos } from '../../../../shared/model/tokens';
+import type { WordTable } from '../wordTable';
+import { makesVerb } from './inflection';
+import { hasKanji } from './kana';
+import type { Morpheme } from './morphemes';
+
+/** A word made of `length` morphemes. */
+export interface Unit {
+  length: number;
+  lemma: string;
+  pos: Pos;
+  reading?: string;
+  lemmaReading?: string;
+}
+
+const LONGEST_COMPOUND = 4;
+const NOUN_PART = /^(?:名詞,(?!非自立|代名詞)|接頭詞)/;
+const AFFIX = /^(?:名詞,接尾|接頭詞)/;
+
+const textOf = (parts: readonly Morpheme[]): string => parts.map(({ text }) => text).join('');
+
+/** 不 + 参加, 研究 + 者, 二 + 人. Two whole nouns join only where the pair is an everyday word. */
+function compoundNoun(compounds: WordTable, ahead: readonly Morpheme[]): Unit | undefined {
+  let found: Unit | undefined;
+  for (const [at, part] of ahead.slice(0, LONGEST_COMPOUND).entries()) {
+    if (!NOUN_PART.test(part.tag)) break;
+    if (at === 0) continue;
+    const parts = ahead.slice(0, at + 1);
+    const lemma = textOf(parts);
+    const [reading, pos = '', common] = compounds.get(lemma)[0] ?? [];
+    const isBound = parts.some(({ tag, text }) => AFFIX.test(tag) || text.length === 1);
+    const startsVerb = !AFFIX.test(part.tag) && hasKanji(part.text) && makesVerb(part, ahead[at + 1]);
+    if (parts.every(({ tag }) => tag.startsWith('名詞,数'))) {
+      found = { length: parts.length, lemma, pos: 'NUM', reading: reading ?? numberReading(parts) };
+    } else if (/^(?:NOUN|ADJ|ADV)$/.test(pos) && !startsVerb && (isBound || common === '1' || !hasKanji(lemma))) {
+      found = { length: parts.length, lemma, pos: pos as Pos, reading };
+    }
+  }
+  return found;
+}
+
+const SOUND_CHANGES: Record<string, string> = {
+  さんひゃく: 'さんびゃく',
+  ろくひゃく: 'ろっぴゃく',
+  はちひゃく: 'はっぴゃく',
+  さんせん: 'さんぜん',
+  はちせん: 'はっせん',
+};
+
+function numberReading(parts: readonly Morpheme[]): string | undefined {
+  if (parts.some(({ reading }) => !reading)) return undefined;
+  const plain = parts.map(({ reading }) => reading).join('');
+  return Object.entries(SOUND_CHANGES).reduce((reading, [from, to]) => reading.replaceAll(from, to), plain);
+}
+
+/** 割 + と, 兎 + も + 角. */
+function adverb(compounds: WordTable, ahead: readonly Morpheme[]): Unit | undefined {
+  if (!/^[とも]$/.test(ahead[1]?.text ?? '')) return undefined;
+  for (const parts of [ahead.slice(0, 3), ahead.slice(0, 2)]) {
+    const lemma = textOf(parts);
+    const [reading, pos] = compounds.get(lemma)[0] ?? [];
+    if (pos === 'ADV' && !lemma.endsWith('は')) return { length: parts.length, lemma, pos, reading };
+  }
+  return undefined;
+}
+
+/** 駆け + 上がる, where the dictionary has the pair, and 美し + さ. */
+function derivedWord(compounds: WordTable, [first, second]: readonly Morpheme[]): Unit | undefined {
+  if (!first || !second) return undefined;
+  const word = { length: 2, lemma: first.text + second.lemma, reading: `${first.reading}${second.reading}` };
+  if (first.tag.startsWith('形容詞') && second.text === 'さ' && AFFIX.test(second.tag)) return { ...word, pos: 'NOUN' };
+  if (!/^動詞,自立.*連用形/.test(first.tag) || !second.tag.startsWith('動詞')) return undefined;
+  const [lemmaReading, pos] = compounds.get(word.lemma)[0] ?? [];
+  return pos === 'VERB' ? { ...word, pos, lemmaReading } : undefined;
+}
+
+/** The dictionary word that starts at `at`, if IPADIC has taken one apart there. */
+export function compoundAt(compounds: WordTable, morphemes: readonly Morpheme[], at: number): Unit | undefined {
+  const ahead = morphemes.slice(at, at + LONGEST_COMPOUND + 1);
+  return compoundNoun(compounds, ahead) ?? adverb(compounds, ahead) ?? derivedWord(compounds, ahead);
+}

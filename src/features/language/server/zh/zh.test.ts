@@ -1,0 +1,46 @@
+import { knows, tap, textsOf } from '../../../../../test/language/analysed';
+
+test.each([
+  '他 说 大学 生活 很 忙', // zh-overlap
+  '研究 生命 起源',
+  '结婚 的 和 尚未 结婚 的',
+  '美国 会 通过 法案',
+  '他 种 了 三 种 树',
+  '总统 泽连斯基 说',
+  '第三十五 届 会议 有 230 名 代表',
+])('divides %s', async (spaced) => {
+  expect(await textsOf('zh', spaced.replaceAll(' ', ''))).toEqual(spaced.split(' '));
+});
+
+test.each([
+  ['他在银行工作。', '银行', 'yínháng'],
+  ['这样也行。', '行', 'xíng'],
+  ['头发很长。', '长', 'cháng'],
+  ['他长了三厘米。', '长', 'zhǎng'],
+  ['他还在家。', '还', 'hái'],
+  ['我去还书。', '还', 'huán'],
+  ['他高兴地说。', '地', 'de'],
+  ['这块地很大。', '地', 'dì'],
+  ['他跑得很快。', '得', 'de'],
+  ['我得走了。', '得', 'děi'],
+  ['一只猫。', '只', 'zhī'],
+  ['猫只吃鱼。', '只', 'zhǐ'],
+  ['东西很便宜。', '便宜', 'piányi'],
+  ['女儿在西安。', '女儿', "nǚ'ér"],
+])('%s: %s is read %s', async (text, word, reading) => {
+  expect(await tap('zh', text, word)).toMatchObject({ lemma: word, reading });
+});
+
+test.each([
+  ['政府正在调查事故。', '调查', 'VERB'],
+  ['政府公布了他们的调查。', '调查', 'NOUN'],
+  ['这个问题很重要。', '重要', 'ADJ'],
+  ['约翰逊去了北京。', '约翰逊', 'PROPN'],
+])('%s: %s is %s', async (text, word, pos) => {
+  expect(await tap('zh', text, word)).toMatchObject({ pos });
+});
+
+test('knows real words, and not foreign ones', async () => {
+  expect(await knows('zh', '研究人员在旱季发现了三百个洞穴')).toBe(true);
+  expect(await knows('zh', 'blorfed')).toBe(false);
+});

@@ -1,0 +1,22 @@
+import { loadAnalyser } from '../../src/features/language/server/loadAnalyser';
+import type { Lang } from '../../src/shared/model/languages';
+import type { Token } from '../../src/shared/model/tokens';
+
+export type WordInText = Token & { text: string };
+
+export async function wordsOf(lang: Lang, paragraph: string): Promise<WordInText[]> {
+  const { tokens } = (await loadAnalyser(lang)).analyse(paragraph);
+  return tokens.map((token) => ({ ...token, text: paragraph.slice(token.start, token.end) }));
+}
+
+export const textsOf = async (lang: Lang, paragraph: string): Promise<string[]> =>
+  (await wordsOf(lang, paragraph)).map(({ text }) => text);
+
+/** The first token that is exactly this text. */
+export const tap = async (lang: Lang, paragraph: string, text: string): Promise<WordInText | undefined> =>
+  (await wordsOf(lang, paragraph)).find((word) => word.text === text);
+
+export async function knows(lang: Lang, word: string): Promise<boolean> {
+  const analyser = await loadAnalyser(lang);
+  return (await wordsOf(lang, word)).every((token) => analyser.knows(token.text, token));
+}
