@@ -11,7 +11,7 @@ import { englishLetters } from './length';
 import { loopIn } from './loops';
 import { markupIn } from './markup';
 import { mayBeName } from './names/findNames';
-import { readPart, type Part, type Reader } from './passage';
+import { readPart, textOf, type Part, type Reader } from './passage';
 import { OWN_LETTER, wrongScript } from './script';
 
 export interface GlossaryEntry {
@@ -34,6 +34,8 @@ const FEWEST_EXAMPLE_WORDS = 2;
 const PLACEHOLDER = /^(?:n\/a|null|undefined|todo|tbd|string|definition here|<.*>)$/i;
 /** An inflected form keeps at least this share of the word's first letters. */
 const STEM_SHARE = 0.7;
+
+const ARABIC_AFFIXES = /^ال(?=...)|(?<=...)(?:ون|ين|ات|ة)$/g;
 
 const nameOf = (lang: Lang) => LANGUAGE_FACTS[lang].englishName;
 const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
@@ -61,11 +63,13 @@ async function definitionProblem(entry: GlossaryEntry, study: Reader, native: Re
     unknown.length > 1 && (await isInOtherLanguage({ text: part.text, words: bare }, native.lang, native.analyser));
   if (own.length === 0 || isEcho || isOther) return `is not in ${nameOf(native.lang)}`;
   if (inventedRun(part, native, () => false)) return `has words that ${nameOf(native.lang)} does not have`;
-  return debrisIn(part, native.lang, `${entry.lemma} ${entry.sentence}`);
+  // A definition may cite the word, or in brackets the phrase that it belongs to.
+  const cited = part.words.filter(({ quoted, surface }) => quoted && OWN_LETTER[study.lang].test(surface));
+  return debrisIn(part, native.lang, `${entry.lemma} ${entry.sentence} ${textOf(part, cited)}`);
 }
 
 function usesWord({ text, words }: Part, { lemma, surface }: GlossaryEntry, lang: Lang): boolean {
-  const key = (word: string) => wordKey(lang, word).toLowerCase();
+  const key = (word: string) => wordKey(lang, word).toLowerCase().replace(ARABIC_AFFIXES, '');
   if (!writesSpaces(lang) && [lemma, surface].some((form) => text.includes(form))) return true;
   const forms = words.flatMap((word) => [key(word.surface), ...key(word.lemma).split(' ')]);
   const isUsed = (word: string) => {

@@ -6,7 +6,7 @@ const PIECE_WORDS = 4;
 /** About sixteen English words. */
 const LONGEST_COPY_LETTERS = 70;
 /** Names cannot be put another way, and what someone said should not be. */
-const FIXED_WORDING_WEIGHT = 0.5;
+const FIXED_WORDING_WEIGHT = 0.7;
 
 export function checkCopied({ text, source }: Draft): Fault[] {
   if (text.lang !== source.lang) return [];

@@ -22,8 +22,9 @@ function unknownRun({ words }: Part, { lang, analyser }: Reader, isGiven: (word:
     (word) =>
       OWN_LETTER[lang].test(word.surface) &&
       !/\p{N}/u.test(word.surface) &&
-      !analyser.knows(word.surface, word) &&
       zipf(word.surface) === 0 &&
+      // Compounding and affixes can explain almost any string, so a known word must also be in use.
+      (!analyser.knows(word.surface, word) || (writesSpaces(lang) && zipf(word.lemma) === 0)) &&
       !isGiven(word),
   );
   return words

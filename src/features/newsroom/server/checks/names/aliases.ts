@@ -5,9 +5,9 @@
 // prettier-ignore
 export const ALIASES: Record<string, string> = {
   US: 'US|U.S.|USA|America|American|EE. UU.|EEUU|EUA|estadounidense|américain|Amerika|США|Америка|Штаты|米国|米|アメリカ|美|北美|北米|अमेरिका|अमरीका|अमेरिकी|أمريكا|أميركا|الأمريكية',
-  GB: 'UK|U.K.|Britain|British|Briton|England|English|Gran Bretaña|británico|Inglaterra|Grande-Bretagne|britannique|Angleterre|Großbritannien|britisch|Briten|Grã-Bretanha|Британия|Англия|英国|英|BST|英镑|英超|英格兰|イングランド|ब्रिटेन|ब्रिटिश|इंग्लैंड|यूके|بريطانيا|إنجلترا',
+  GB: 'UK|U.K.|Britain|British|Briton|England|English|Gran Bretaña|británico|Inglaterra|Grande-Bretagne|britannique|Angleterre|Großbritannien|britisch|Briten|Grã-Bretanha|Британия|Англия|英国|英|BST|inglés|anglais|английский|英镑|英超|英格兰|イングランド|ब्रिटेन|ब्रिटिश|इंग्लैंड|यूके|بريطانيا|إنجلترا',
   NL: 'Holland|Holanda|Hollande|Голландия|हॉलैंड',
-  KP: 'Pyongyang|DPRK|Korean|КНДР|平壤|平壌|北韩|朝鮮|Nordkorea',
+  KP: 'Pyongyang|DPRK|Korean|КНДР|平壤|平壌|北韩|南北朝鮮|朝鮮|Nordkorea',
   KR: 'Korea|Corea|Corée|Coreia|Корея|कोरिया|كوريا|Seoul|首尔',
   CH: 'Swiss|suizo|suíço',
   PH: 'Filipino',
@@ -18,6 +18,7 @@ export const ALIASES: Record<string, string> = {
   PS: 'Palestine|Palestinian|Palestina|Палестина|巴勒斯坦|パレスチナ|फ़िलिस्तीन|فلسطين',
   MK: 'Macedonia|Macédoine|Mazedonien|Macedônia|Македония|马其顿|マケドニア|मैसेडोनिया|مقدونيا',
   ID: '印尼',
+PG: 'PNG',
   AU: '澳洲|豪州',
   TR: 'Turkey|Turkish',
   CN: 'КНР|Beijing|Peking|Pekín|Pékin|Pequim|Пекин|北京|بكين',

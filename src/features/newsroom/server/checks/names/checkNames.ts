@@ -1,15 +1,21 @@
 import { writesSpaces } from '../../../../../shared/model/languages';
+import { loadFrequency } from '../../../../language/server/frequency';
 import { quote, type Fault } from '../fault';
-import { isCapitalised, textOf, type Draft, type Part } from '../passage';
+import { isCapitalised, textOf, type Draft, type Part, type Word } from '../passage';
 import { isAcronym, namesIn } from './findNames';
 import type { GivenNames } from './givenNames';
 import { placesIn } from './places';
+
+const USED_ZIPF = 3.5;
+
+const isRegionCode = (id: string) => id.length === 2;
 
 function addedNames(part: Part, { text, source, original }: Draft, given: GivenNames): string[] {
   const isTranslation = text.lang !== source.lang;
   const places = placesIn(part.words, text.lang);
   const addedPlaces = places.filter(
     ({ id, words }) =>
+      isRegionCode(id) &&
       words.some(
         (word) =>
           word.pos === 'PROPN' ||
@@ -20,12 +26,16 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
       !given.hasPlace(id) &&
       !words.every(given.holds),
   );
-  const placeWords = new Set(places.flatMap(({ words }) => words));
-  // Each language has its own initials (AI, IA, KI), so one that went may account for one that came.
+  const placeWords = new Set(places.flatMap(({ id, words }) => (isRegionCode(id) || given.hasPlace(id) ? words : [])));
+  // Each language has its own initials (PTSD, TEPT), so only those that the source's language uses too can be missed.
   const counterpart = original?.parts[text.parts.indexOf(part)];
   const lostAcronym = counterpart?.words.some((word) => isAcronym(word) && !part.text.includes(word.surface));
+  const isOwnInitials = (word: Word) =>
+    isTranslation &&
+    isAcronym(word) &&
+    (lostAcronym || word.surface.endsWith('s') || loadFrequency(source.lang)(word.surface) < USED_ZIPF);
   const added = namesIn(part, text, isTranslation).filter(
-    (word) => !placeWords.has(word) && !(lostAcronym && isAcronym(word)) && !given.has(word, part),
+    (word) => !placeWords.has(word) && !isOwnInitials(word) && !given.has(word, part),
   );
   return [...addedPlaces.map(({ words }) => textOf(part, words)), ...added.map(({ surface }) => surface)];
 }

@@ -11,10 +11,13 @@ const SOUND_CHARACTERS =
 /** Names made of ordinary words end in the kind of thing that they name: a party, a sea, a ministry. */
 const DESCRIPTIVE_NAME =
   /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语]$/;
+/** Letters and affixes that Hindi and Arabic words have, and foreign names do not. */
+const NATIVE_SPELLING =
+  /[णषञधभघढठखृँ-]|(?:ों|ें|एं|ित|कर्ता|हीन)$|[ةحعصضطظقذءؤئى\u064B-\u0652]|^[وبفك]?ال|^و?لل|^[متي][^اوي]{2}|(?:هم|ها|ات)$/u;
 const KATAKANA = /^[\p{scx=Katakana}]+$/u;
 const ACRONYM = /^(?:\p{Lu}\.?){2,}s?$/u;
 const EVERYDAY_ACRONYM =
-  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|PDG|M\.|[AP]\.?M\.?)$/;
+  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|PDG|Prof|Dra?|Mr?s?|Sra?|Mme|Sens?|Rep|Gov|St|M\.|[AP]\.?M\.?)$/;
 /** A name is about as frequent abroad as at home; an ordinary word is at least thirty times rarer there. */
 const NAME_ZIPF_GAP = 1.5;
 const EVERYDAY_NAME_ZIPF_GAP = 0.9;
@@ -61,9 +64,11 @@ function isCapitalisedName(word: Word, reader: Reader, isTranslation: boolean): 
   const isOrdinary = isOrdinaryWord(spelling, reader);
   if (!writesLatin(lang)) return !isOrdinary;
   const gap = zipfGap(spelling, lang);
-  if (isOrdinary) return gap < EVERYDAY_NAME_ZIPF_GAP && lang === 'en' && !word.opens;
+  const isRare = loadFrequency(lang)(spelling) < EXONYM_ZIPF;
+  // English lists many names as words too (smith, brown), and keeps its capitals for names.
+  if (isOrdinary) return lang === 'en' && !word.opens && (gap < EVERYDAY_NAME_ZIPF_GAP || isRare);
   // A name that only this language has (Londres) is the translation of another.
-  return gap < NAME_ZIPF_GAP || !isTranslation || loadFrequency(lang)(spelling) < EXONYM_ZIPF;
+  return gap < NAME_ZIPF_GAP || !isTranslation || isRare;
 }
 
 function isLoanwords(katakana: string): boolean {
@@ -81,10 +86,18 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
   if (surface.length < 2 || /\p{N}|^[IVXL]+e?$/u.test(surface)) return false;
   if (EVERYDAY_ACRONYM.test(surface) || (lang === 'ja' && /^\p{sc=Hiragana}+$/u.test(surface))) return false;
   if (!OWN_LETTER[lang].test(surface)) return isCapitalised(word);
-  if (isCapitalised(word)) return isCapitalisedName(word, reader, isTranslation);
+  const isTitleCase =
+    lang === 'en' &&
+    part.words.length > 2 &&
+    part.words.every((each) => isCapitalised(each) || each.surface.length <= 4);
+  if (isCapitalised(word))
+    return isCapitalisedName({ ...word, opens: word.opens || isTitleCase }, reader, isTranslation);
   if (/\p{Ll}/u.test(surface)) return false;
   const isKnown = analyser.knows(surface, word);
-  if (lang === 'hi' || lang === 'ar') return pos === 'PROPN' && surface.length <= LONGEST_NAME_LETTERS;
+  if (lang === 'hi' || lang === 'ar') {
+    if (surface.length > LONGEST_NAME_LETTERS) return false;
+    return isKnown ? pos === 'PROPN' && !isOrdinaryWord(surface, reader) : !NATIVE_SPELLING.test(surface);
+  }
   if (KATAKANA.test(surface)) return pos === 'PROPN' || (!isKnown && !isLoanwords(surface));
   const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
   if (lang === 'zh' && SOUND_CHARACTERS.test(surface)) return pos === 'PROPN' || !isKnown || isBesideDot;
