@@ -1,5 +1,6 @@
 import type { Lang } from '../../../shared/model/languages';
 import { wordKey } from '../../../shared/model/wordKey';
+import { remembered } from './remembered';
 import { loadWordTable } from './wordTable';
 
 /** A word's Zipf frequency: log10 of its uses in a billion words. 7 is "the", 3 is once in a million, 0 is unlisted. */
@@ -14,7 +15,7 @@ export function loadFrequency(lang: Lang): Frequency {
   let frequency = loaded.get(lang);
   if (!frequency) {
     const table = loadWordTable(`${lang}-frequency.tsv`);
-    frequency = (word) => Number(table.get(frequencyKey(lang, word))[0]?.[0] ?? 0) / 10;
+    frequency = remembered((word) => Number(table.get(frequencyKey(lang, word))[0]?.[0] ?? 0) / 10);
     loaded.set(lang, frequency);
   }
   return frequency;

@@ -1,5 +1,6 @@
 import type { Pos } from '../../../../shared/model/tokens';
 import type { Frequency } from '../frequency';
+import { remembered } from '../remembered';
 import { wordSet } from '../wordSet';
 import { loadWordTable } from '../wordTable';
 
@@ -51,7 +52,8 @@ const wouldDouble = (stem: string): boolean => /^[^aeiou]*[aeiou][^aeiouwxy]$/.t
 
 export function loadLexicon(): Lexicon {
   const table = loadWordTable('en-words.tsv');
-  const rows = (word: string, pos: Pos): string[][] => table.get(word).filter(([rowPos]) => rowPos === pos);
+  const rowsOf = remembered(table.get);
+  const rows = (word: string, pos: Pos): string[][] => rowsOf(word).filter(([rowPos]) => rowPos === pos);
 
   function find(form: string, pos: Pos): Entry | undefined {
     const listed = rows(form, pos).map(([, uses, lemma]) => ({ lemma: lemma || form, uses: Number(uses) }));
@@ -73,7 +75,8 @@ export function loadLexicon(): Lexicon {
     return looksInflected && best.uses >= itself.uses / 2 ? best : itself;
   }
 
-  return { isHeadword: (word) => table.has(word), find };
+  const finders = new Map(OPEN_CLASSES.map((pos) => [pos, remembered((form) => find(form, pos))]));
+  return { isHeadword: (word) => rowsOf(word).length > 0, find: (form, pos) => finders.get(pos)?.(form) };
 }
 
 /** The dictionary form of a word that WordNet lacks: its commonest stem, or else the regular one. */

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { loadWordTable } from '../wordTable';
 
 export interface Entry {
@@ -13,8 +14,8 @@ export type Lexicon = (word: string) => Entry | undefined;
 
 export function loadLexicon(): Lexicon {
   const table = loadWordTable('zh-words.tsv');
-  return (word) => {
+  return remembered((word) => {
     const [reading, tag = '', glosses = ''] = table.get(word)[0] ?? [];
     return reading === undefined ? undefined : { syllables: reading ? reading.split(' ') : [], tag, glosses };
-  };
+  });
 }

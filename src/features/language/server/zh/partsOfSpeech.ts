@@ -1,5 +1,6 @@
 import type { Pos } from '../../../../shared/model/tokens';
 import type { Word } from '../language';
+import { remembered } from '../remembered';
 import { wordSet } from '../wordSet';
 import { isTransliteration, looksLikeName, NUMERAL } from './characters';
 import type { Entry } from './lexicon';
@@ -71,12 +72,13 @@ const DEGREE = wordSet('很 最 更 非常 太 较 十分 相当 比较 极 更�
 const TAKES_ACTION_NOUN = wordSet('进行 受到 得到 做出 作出 予以 加以 展开 开展 接受 提供 获得 遭到 有 没有 经过');
 const ASPECT = wordSet('了 着 过');
 
-function lexicalScores({ tag, glosses }: Entry): Scores {
+const lexicalScores = remembered((evidence): Scores => {
+  const [tag = '', glosses = ''] = evidence.split(' ');
   const byTag = BY_JIEBA_TAG[tag] ?? BY_JIEBA_TAG[tag.charAt(0)] ?? NO_EVIDENCE;
   const share = (letters: RegExp): number => (glosses.match(letters)?.length ?? 0) / (glosses.length || 1);
   const shares = [share(/[nq]/g), share(/v/g), share(/a/g), share(/d/g)];
   return byTag.map((score, at) => score + (GLOSS_WEIGHTS[at] ?? 0) * Math.sqrt(shares[at] ?? 0)) as Scores;
-}
+});
 
 const likeliest = (scores: Scores): Pos => OPEN[scores.indexOf(Math.max(...scores))] ?? 'NOUN';
 
@@ -144,7 +146,7 @@ function contextScores(word: string, before?: Neighbour, after?: Neighbour): Sco
 /** Chinese words do not show their class, so the dictionaries' evidence is weighed against the neighbours'. */
 export function tagWords(words: readonly ChineseWord[]): Pos[] {
   const fixed = words.map(fixedPos);
-  const lexical = words.map(({ entry }) => (entry ? lexicalScores(entry) : NO_EVIDENCE));
+  const lexical = words.map(({ entry }) => (entry ? lexicalScores(`${entry.tag} ${entry.glosses}`) : NO_EVIDENCE));
   const tags = lexical.map((scores, at) => fixed[at] ?? likeliest(scores));
 
   const verbMargins = words.map(() => -Infinity);

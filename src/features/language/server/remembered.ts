@@ -1,0 +1,14 @@
+const MOST_WORDS = 50_000;
+
+/** Most words of a text have been met before. Starting afresh when full costs less than tracking which are oldest. */
+export function remembered<T>(lookUp: (word: string) => T): (word: string) => T {
+  const known = new Map<string, T>();
+  return (word) => {
+    const found = known.get(word);
+    if (found !== undefined || known.has(word)) return found as T;
+    if (known.size >= MOST_WORDS) known.clear();
+    const result = lookUp(word);
+    known.set(word, result);
+    return result;
+  };
+}
