@@ -66,6 +66,9 @@ export async function startServer(options = {}) {
     await once(child, 'exit');
   }
 
+  // So that a script that fails leaves no server behind.
+  const kill = () => child.kill();
+  process.once('exit', kill);
   const url = await start();
   const db = await openDatabase(location);
 
@@ -101,6 +104,7 @@ export async function startServer(options = {}) {
       return (await request('POST', '/sync', { token, body })).body;
     },
     async close() {
+      process.off('exit', kill);
       await stop();
       await db.destroy();
       if (!options.location) await location.remove();

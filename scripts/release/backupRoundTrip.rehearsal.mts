@@ -6,7 +6,6 @@ import { generateDeck, uploadDeck } from '../../bench/support/largeDeck';
 import { startServer } from '../../e2e/support/server';
 import { saveCard } from '../../src/features/deck/app/cardWrites';
 import { rateCard } from '../../src/features/review/app/reviewWrites';
-import { openDatabase } from '../../src/shared/server/database/openDatabase';
 import { contentsOf } from '../../test/server/contents';
 import { createLocation } from '../../test/server/engines';
 import { createDevice, downloadAll, postSync } from '../../test/sync/device';
@@ -20,14 +19,6 @@ async function succeeds(location, ...args) {
   const { status, output } = await newsvocab(location, args);
   assert.equal(status, 0, output);
   return `${((performance.now() - startMs) / 1000).toFixed(1)} s`;
-}
-
-async function restoreInto(engine, file, expected) {
-  const location = await createLocation(engine);
-  const took = await succeeds(location, 'restore', file);
-  const db = await openDatabase(location);
-  assert.deepEqual(await contentsOf(db).finally(() => db.destroy()), expected);
-  return { location, took };
 }
 
 for (const source of ENGINES) {
@@ -59,8 +50,10 @@ for (const source of ENGINES) {
   passed(`${source}: restore refuses the database while it serves`);
 
   for (const target of ENGINES) {
-    const { location, took } = await restoreInto(target, file, atBackup);
+    const location = await createLocation(target);
+    const took = await succeeds(location, 'restore', file);
     serving = await startServer({ location });
+    assert.deepEqual(await contentsOf(serving.db), atBackup);
     assert.ok(await device.sync());
     const onServer = await downloadAll((body) => postSync(api, learner.token, body));
     assert.deepEqual(onServer.cards.map(({ lemma }) => lemma).sort(), ['antes', 'después']);

@@ -45,6 +45,11 @@ test('a request that needs no body may still say that it is JSON', async () => {
   expect(reply.status).toBe(204);
 });
 
+test('another method on a route is told which ones it takes', async () => {
+  const reply = await api.request('PATCH', '/profile');
+  expect([reply.status, reply.headers.allow]).toEqual([405, 'GET, HEAD, PUT']);
+});
+
 test('replies carry security headers, and private ones are never stored', async () => {
   const [page, profile] = [await api.request('GET', '/'), await api.request('GET', '/profile')];
   expect(page.headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");

@@ -10,6 +10,7 @@ import type { Routes } from '../../shared/server/routes';
 import { codeDelivery } from './codeDelivery';
 import { replyWithError } from './errorReplies';
 import { describeRoutes } from './openApi';
+import { watchMethods } from './otherMethods';
 import { loadSecret } from './secret';
 import type { Settings } from './settings';
 import { serveWebApp } from './webApp';
@@ -50,7 +51,7 @@ export async function buildHttpServer(needs: HttpServerNeeds): Promise<FastifyIn
   server.setErrorHandler(replyWithError).decorateRequest('userId', '');
 
   // Many clients say JSON on every request, also on those that have no body.
-  const parseJson = server.getDefaultJsonParser('error', 'error');
+  const parseJson = server.getDefaultJsonParser('remove', 'remove');
   server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
@@ -61,11 +62,13 @@ export async function buildHttpServer(needs: HttpServerNeeds): Promise<FastifyIn
       done();
     });
     api.addHook('onRequest', requireSession(db));
+    const refuseOtherMethods = watchMethods(api);
     await describeRoutes(api);
     api.register(signInRoutes({ db, secret, deliverCode }));
     api.register(accountRoutes({ db, secret, onLanguagesChosen }));
     api.register(syncRoutes({ db, onLanguagesChosen }));
-    api.register(contentRoutes);
+    await api.register(contentRoutes);
+    refuseOtherMethods();
   });
   await server.register(serveWebApp, { folder: webFolder });
   return server;

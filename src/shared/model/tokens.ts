@@ -9,7 +9,10 @@ export const posSchema = z.enum(PARTS_OF_SPEECH);
 export type Pos = z.infer<typeof posSchema>;
 
 /** `[start, end)` in UTF-16 code units. */
-export const spanSchema = z.tuple([z.int().min(0), z.int().min(0)]);
+export const spanSchema = z
+  .tuple([z.int().min(0), z.int().min(0)])
+  // Described as a plain list of two, as OpenAPI tools disagree on tuples.
+  .meta({ prefixItems: undefined, items: { type: 'integer', minimum: 0 } });
 export type Span = z.infer<typeof spanSchema>;
 
 export const tokenSchema = z.object({

@@ -6,12 +6,15 @@ export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_AFTER_SECONDS = 60;
 
+// HTML's rule for an address, with a dot in the domain, and the spaces that keyboards add around it.
+const ADDRESS = /^\s*[A-Za-z0-9.!#$%&'*+/=?^_`{|}~-]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+\s*$/;
+
 export const emailSchema = z
   .string()
-  .max(254)
+  .max(254, { abort: true })
+  .regex(ADDRESS, 'must be an e-mail address')
   .trim()
-  .toLowerCase()
-  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./, 'Invalid email address'));
+  .toLowerCase();
 
 /** Spaces are dropped, as codes are pasted and typed in groups. Any other mistake is simply an incorrect code. */
 export const codeSchema = z

@@ -33,14 +33,15 @@ describeOnEachEngine('account', (engine) => {
   });
 
   test.each([
-    [{ nativeLang: 'es', theme: 'dark' }, /must differ/],
-    [{ textSize: 6 }, /^textSize/],
-    [{ studyLang: 'it' }, /^studyLang/],
-    [{ timezone: 'Europe/\u0000' }, /^timezone/],
-  ])('%j is refused whole', async (body, message) => {
+    [{ nativeLang: 'es', theme: 'dark' }, /must differ/, 409],
+    [{ studyLang: 'fr', nativeLang: 'fr' }, /must differ/, 400],
+    [{ textSize: 6 }, /^textSize/, 400],
+    [{ studyLang: 'it' }, /^studyLang/, 400],
+    [{ timezone: 'Europe/\u0000' }, /^timezone/, 400],
+  ])('%j is refused whole', async (body, message, status) => {
     const { token } = await api.signIn('ana@example.org', spanish);
     const before = await profile(token);
-    expect(await change(token, body)).toMatchObject({ status: 400, body: { message: expect.stringMatching(message) } });
+    expect(await change(token, body)).toMatchObject({ status, body: { message: expect.stringMatching(message) } });
     expect((await profile(token)).body).toEqual(before.body);
   });
 

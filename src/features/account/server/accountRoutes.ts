@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../../../shared/model/languages';
 import type { Db } from '../../../shared/server/database/schema';
 import type { Routes } from '../../../shared/server/routes';
-import { isOnboarded, profileChangeSchema, profileSchema } from '../model/profile';
+import { isOnboarded, languagesClash, profileChangeSchema, profileSchema } from '../model/profile';
 import { changeProfile, loadProfile } from './profiles';
 import { endSession } from './sessions';
 import { deleteUser } from './users';
@@ -11,6 +12,19 @@ interface AccountNeeds {
   secret: string;
   onLanguagesChosen: () => void;
 }
+
+const sameLanguages = LANGUAGES.map((lang) => ({
+  required: ['studyLang', 'nativeLang'],
+  properties: { studyLang: { enum: [lang] }, nativeLang: { enum: [lang] } },
+}));
+
+// A clash within the request is a 400. One with the stored profile is a 409.
+const changeSchema = profileChangeSchema
+  .refine(
+    ({ studyLang = null, nativeLang = null }) => !languagesClash({ studyLang, nativeLang }),
+    'studyLang and nativeLang must differ',
+  )
+  .meta({ not: { anyOf: sameLanguages } });
 
 const noContent = { 204: z.undefined() };
 
@@ -24,7 +38,7 @@ export function accountRoutes({ db, secret, onLanguagesChosen }: AccountNeeds): 
 
     server.put(
       '/profile',
-      { schema: { summary: 'Change the given settings', body: profileChangeSchema, response: { 200: profileSchema } } },
+      { schema: { summary: 'Change the given settings', body: changeSchema, response: { 200: profileSchema } } },
       async ({ userId, body }) => {
         const profile = await db.transaction().execute((transaction) => changeProfile(transaction, userId, body));
         if ((body.studyLang ?? body.nativeLang) && isOnboarded(profile)) onLanguagesChosen();

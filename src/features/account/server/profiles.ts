@@ -33,7 +33,7 @@ export async function changeProfile(db: Db, userId: string, change: ProfileChang
   const update = db.updateTable('profiles').where('userId', '=', userId);
   // Read by a write, which locks the row until the merged profile is stored.
   const profile = { ...fromRow(await update.set({ userId }).returningAll().executeTakeFirst()), ...change };
-  if (languagesClash(profile)) throw new HttpError(400, 'same_languages', 'studyLang and nativeLang must differ.');
+  if (languagesClash(profile)) throw new HttpError(409, 'same_languages', 'studyLang and nativeLang must differ.');
   await update.set(toRow(profile)).execute();
   return profile;
 }
