@@ -95,7 +95,7 @@ describeOnEachEngine('newsvocab publish', (engine) => {
     const { id } = await db.selectFrom('stories').select('id').where('title', 'like', 'Ferry%').executeTakeFirst();
     const withdraw = (name) => newsvocab(['withdraw', name], { DATA_DIR: '.' });
     expect(await withdraw(id)).toMatchObject({ status: 0, stdout: expect.stringContaining('Ferry strike ends') });
-    expect(await publish()).toMatchObject({ status: 0, stdout: 'Nothing new to publish.\n' });
+    expect(await publish()).toMatchObject({ status: 0, stdout: expect.stringMatching(/withdrawn\nNothing new/) });
     expect(await count('versions')).toBe(6);
     expect(await withdraw('nope')).toMatchObject({
       status: 1,

@@ -14,7 +14,7 @@ const prompt = {
 };
 
 async function main(): Promise<void> {
-  const model = await openModel(parseSettings(process.env), createTerminal(false), false);
+  const model = await openModel(parseSettings(process.env), createTerminal(false), true);
   const first = await askPrompt(model.ask, prompt, null);
   await model.unload();
   const afterUnloading = await askPrompt(model.ask, prompt, {

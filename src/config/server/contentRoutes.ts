@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { loadProfile } from '../../features/account/server/profiles';
 import { articleRoutes } from '../../features/articles/server/articleRoutes';
 import { lastPublishedAt } from '../../features/articles/server/contentRevision';
 import { audioRoutes } from '../../features/audio/server/audioRoutes';
@@ -18,9 +17,8 @@ const healthSchema = z.object({ status: z.literal('ok'), lastPublishedAt: isoTim
 export const contentRoutes =
   (db: Db, fillGap: (gap: Gap) => Promise<void>): Routes =>
   async (server) => {
-    const loadLanguages = (userId: string) => loadProfile(db, userId);
-    server.register(articleRoutes({ db, loadLanguages, loadGlossary, loadAudio }));
-    server.register(lookupRoutes({ db, loadLanguages, fillGap }));
+    server.register(articleRoutes({ db, loadGlossary, loadAudio }));
+    server.register(lookupRoutes({ db, fillGap }));
     server.register(audioRoutes(db));
     server.get(
       '/health',

@@ -49,12 +49,14 @@ export function createTerminal(redraws: boolean): Terminal {
       console.error(plainLine(line));
     },
     showProgress: ({ label, done, total }) => showBar('run', done / total, `${done}/${total} ${label}`),
-    showDownload: ({ name, doneBytes, totalBytes }) =>
-      showBar(
-        name,
-        doneBytes / totalBytes || 0,
-        `Downloading ${name}: ${megabytes(doneBytes)} of ${megabytes(totalBytes)} MB`,
-      ),
+    showDownload({ name, doneBytes, totalBytes }) {
+      if (totalBytes > 0)
+        showBar(
+          name,
+          doneBytes / totalBytes,
+          `Downloading ${name}: ${megabytes(doneBytes)} of ${megabytes(totalBytes)} MB`,
+        );
+    },
     clearProgress,
   };
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { Run } from '../../../features/newsroom/server/run';
-import { didAnything, publishedAnything, summaryLines } from '../../../features/newsroom/server/summary';
+import { didAnything, publishedAnything, sourceLines, summaryLines } from '../../../features/newsroom/server/summary';
 import { previewStories, takeStories, type Found } from '../../../features/newsroom/server/takeStories';
 import { openDatabase, sqliteFile } from '../../../shared/server/database/openDatabase';
 import { openModel } from '../openModel';
@@ -51,7 +51,8 @@ export async function publish(inputs: string[], options: { dryRun: boolean }): P
 
     const problem = shortfall(run, found);
     if (didAnything(tally)) summaryLines(tally, found.items, Date.now() - startedAtMs).forEach(terminal.say);
-    else if (!problem && found.problems.length === 0) terminal.say('Nothing new to publish.');
+    else if (!problem && found.problems.length === 0)
+      [...sourceLines(found.items), 'Nothing new to publish.'].forEach(terminal.say);
     if (problem) terminal.warn(`newsvocab: ${problem}`);
     if ((problem || found.problems.length > 0) && !publishedAnything(tally)) process.exitCode = 1;
   } finally {

@@ -6,16 +6,13 @@ import { HttpError } from '../../../shared/server/errors';
 import type { Routes } from '../../../shared/server/routes';
 import { storyPageSchema } from '../model/story';
 import { versionIdSchema, versionSchema, type Glossary, type Timing, type Version } from '../model/version';
+import { languagesReader } from './learnerLanguages';
 import { listStories } from './listStories';
 import { createReplyCache } from './replyCache';
 import { findTranslation, requireVersion } from './versions';
 
-/** Both are null until onboarding. */
-export type LoadLanguages = (userId: string) => Promise<{ studyLang: Lang | null; nativeLang: Lang | null }>;
-
 export interface ArticleRouteParts {
   db: Db;
-  loadLanguages: LoadLanguages;
   loadGlossary(db: Db, versionId: string, nativeLang: Lang): Promise<Glossary | null>;
   loadAudio(db: Db, versionId: string): Promise<{ audioUrl: string; timings: Timing[] } | null>;
 }
@@ -34,7 +31,8 @@ async function assembleVersion(parts: ArticleRouteParts, id: string, nativeLang:
 export const articleRoutes =
   (parts: ArticleRouteParts): Routes =>
   async (server) => {
-    const { db, loadLanguages } = parts;
+    const { db } = parts;
+    const loadLanguages = languagesReader(db);
     const sendCached = createReplyCache(db);
 
     server.get(

@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Db } from '../../../shared/server/database/schema';
 
 /**
@@ -18,10 +19,16 @@ export function changeContent<Result>(db: Db, change: (transaction: Db) => Promi
   return db.isTransaction ? raiseAndChange(db) : db.transaction().execute(raiseAndChange);
 }
 
-/** The query is compiled once, as it runs for every request. */
+/** Every request asks, so those that arrive together share one query, which begins after they all have. */
 export function revisionReader(db: Db): () => Promise<number> {
   const query = db.selectFrom('contentState').select('revision').compile();
-  return async () => (await db.executeQuery(query)).rows[0]?.revision ?? 0;
+  let next: Promise<number> | undefined;
+  async function read(): Promise<number> {
+    await endOfTurn();
+    next = undefined;
+    return (await db.executeQuery(query)).rows[0]?.revision ?? 0;
+  }
+  return () => (next ??= read());
 }
 
 /** The sample edition does not count. */

@@ -48,7 +48,7 @@ function duration(ms: number): string {
   return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
 
-function sourceLines(items: readonly GatheredItem[]): string[] {
+export function sourceLines(items: readonly GatheredItem[]): string[] {
   if (items.length === 0) return [];
   const skipped = items.filter((item) => item.skipped);
   const reasons = skipped.length > MAX_SHOWN ? [] : skipped.map((item) => `Skipped: "${item.title}": ${item.skipped}`);

@@ -27,7 +27,7 @@ export interface Order {
 }
 
 export interface Found extends Gathered {
-  /** Whether nothing was taken only because the stories are already here, or the day is full. */
+  /** Whether taking nothing is no failure: no source was named, its stories are here already, or the day is full. */
   isUpToDate: boolean;
 }
 
@@ -83,8 +83,9 @@ async function gather(stored: readonly StoredStory[], order: Order, now: Date): 
   const keys = new Set(known.map(({ key }) => key));
   const isKnown = ({ url, title, paragraphs }: GatheredItem) =>
     keys.has(url ? storyKey(url) : textKey(title, paragraphs));
-  const isFull = wanted === 0 && gathered.items.length > order.inputs.length;
-  return { ...gathered, isUpToDate: isFull || gathered.items.some(isKnown) };
+  const isListed = ({ url }: GatheredItem) => url !== null && !order.inputs.map(storyKey).includes(storyKey(url));
+  const isFull = wanted === 0 && gathered.items.some(isListed);
+  return { ...gathered, isUpToDate: order.inputs.length === 0 || isFull || gathered.items.some(isKnown) };
 }
 
 /** What `takeStories` would take. With no database, nothing is known yet. */

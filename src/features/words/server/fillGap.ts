@@ -14,7 +14,8 @@ export function fillGap(db: Db, lexicographer: Lexicographer, gap: Gap): Promise
   return withLease(db, `look-up ${storyId} ${lang} ${nativeLang} ${key}`, async () => {
     const uses = (await loadStoryUses(db, gap)).filter((use) => use.key === key);
     const words = groupByLemma(await usesWithoutSense(db, uses, nativeLang));
-    const { senses } = await defineWords(lexicographer, { lang, nativeLang }, words);
+    const { senses, rejections } = await defineWords(lexicographer, { lang, nativeLang }, words);
+    if (words.length > 0 && senses.size === 0) throw new Error(rejections.at(-1)?.reason);
     await storeSenses(db, nativeLang, senses);
   });
 }

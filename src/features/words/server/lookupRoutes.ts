@@ -6,7 +6,7 @@ import { HttpError } from '../../../shared/server/errors';
 import { spendAllowance } from '../../../shared/server/rateLimit';
 import type { Routes } from '../../../shared/server/routes';
 import { versionIdSchema } from '../../articles/model/version';
-import type { LoadLanguages } from '../../articles/server/articleRoutes';
+import { languagesReader } from '../../articles/server/learnerLanguages';
 import { requireVersion } from '../../articles/server/versions';
 import { wordLookupSchema } from '../model/wordLookup';
 import type { Gap } from './fillGap';
@@ -21,7 +21,6 @@ const LIMITS = [
 
 export interface LookupRouteParts {
   db: Db;
-  loadLanguages: LoadLanguages;
   /** Asks the model and stores its answer, in whichever process holds the model. Reports its own failures. */
   fillGap(gap: Gap): Promise<void>;
 }
@@ -41,8 +40,9 @@ const querySchema = z.object({
 });
 
 export const lookupRoutes =
-  ({ db, loadLanguages, fillGap }: LookupRouteParts): Routes =>
+  ({ db, fillGap }: LookupRouteParts): Routes =>
   async (server) => {
+    const loadLanguages = languagesReader(db);
     const inFlight = new Map<string, Promise<void>>();
 
     /** No request owns the work, so it is finished and stored even if every client has left. */

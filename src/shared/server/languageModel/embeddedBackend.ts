@@ -36,9 +36,16 @@ async function findModelFile({ model, downloadDir, mayDownload, onDownload }: Em
     return path.resolve(model);
   }
   const { resolveModelFile } = await import('node-llama-cpp');
+  const downloaded = await resolveModelFile(model, { directory: downloadDir, download: false }).catch(() => null);
+  if (downloaded) return downloaded;
+  if (!mayDownload) throw new Error('it is not downloaded, and --no-pipeline does not download it');
+  const hub = process.env.HF_ENDPOINT || 'https://huggingface.co';
+  // Offline, the downloader would keep trying in silence for a quarter of an hour.
+  await fetch(hub, { method: 'HEAD' }).catch(() => {
+    throw new Error(`${hub} cannot be reached`);
+  });
   return resolveModelFile(model, {
     directory: downloadDir,
-    download: mayDownload && 'auto',
     cli: false,
     onProgress: ({ downloadedSize, totalSize }) =>
       onDownload({ name: model, doneBytes: downloadedSize, totalBytes: totalSize }),
