@@ -6,8 +6,9 @@ import { wordSet } from './wordSet';
 const STOP = String.raw`[.!?…。！？｡।॥؟]`;
 const CLOSER = String.raw`["'”»)\]」』）》】]`;
 // German closes quotations with marks that others open with; French sets a space before its own.
-const OWN_CLOSERS: Partial<Record<Lang, string>> = { de: '|[“‘«‹]', ru: '|“', fr: '| »', zh: '', ja: '' };
+const OWN_CLOSERS: Partial<Record<Lang, string>> = { de: '|[“‘«‹]', ru: '|“', fr: '| »' };
 const SHORT_QUOTATION = /「[^「」]{0,160}」|『[^『』]{0,160}』|（[^（）]{0,160}）|《[^《》]{0,80}》/g;
+const STRAIGHT_QUOTATION = /"([^"]{0,300})"/g;
 const QUOTING_JAPANESE = /^(?:と(?!ころ|ても|にかく|もかく|きどき|くに|うとう)|って|など|を|が|の)/;
 const QUOTING_CHINESE = /^[^，。！？“：]{0,12}(?:说|道|问|表示|补充)。/;
 const QUOTING_HINDI = /^(?:\S+ ){1,3}(?:ने )?(?:कहा|पूछा|बताया)।/;
@@ -16,6 +17,7 @@ const LAST_WORD = /(?:[\p{L}\p{M}\p{Nd}]+(?:\.-?|[:,]))*[\p{L}\p{M}\p{Nd}]+$/u;
 const INITIALS = /^(?:\p{L}\.-?)*\p{L}$/u;
 const GERMAN_ORDINAL = /^(?:\d{1,3}|\d\d?\.\d\d?|[IVX]+)$/;
 const RUSSIAN_YEAR = /\d ?(?:г|в)$|т\. ?[дп]$/;
+const METRIC_UNIT = /\d ?(?:[mg]|ft|м|см)$|\/[hsчс]$|°[CF]$/;
 const CONTEXT_LENGTH = 24;
 
 /** Finds the sentences of clean text. `Intl.Segmenter` knows no abbreviations, and is quadratic on Node 20. */
@@ -35,11 +37,13 @@ export function sentenceSplitter(lang: Lang): (text: string) => Span[] {
     const isAcronym = /^\p{Lu}{2,}$/u.test(written) && lang !== 'es';
     if (/^\s*\d{1,2}$/.test(before)) return false;
     if (/^\d/.test(word) && lang !== 'de') return true;
+    if (lang === 'hi') return !leading.has(word) && !leading.has(word.slice(word.lastIndexOf('.') + 1));
+    if (METRIC_UNIT.test(before)) return true;
     if (leading.has(word) && !isAcronym) return word.length === 1 && opens && written === word;
     if (/^\d/.test(next) && (beforeNumber.has(word) || word === 'etc')) return false;
     if (lang === 'de' && GERMAN_ORDINAL.test(written)) return opens;
     if (lang === 'ru' && RUSSIAN_YEAR.test(before)) return !/^\d/.test(next);
-    if (/\d ?[mgsh]$|°[CF]$|\p{L}'\p{L}$/u.test(before)) return true;
+    if (/\p{L}'\p{L}$/u.test(before)) return true;
     const isInitial = INITIALS.test(written) && (word !== written.toUpperCase() || written !== word);
     return isInitial || trailing.has(word) ? opens : true;
   }
@@ -77,7 +81,9 @@ export function sentenceSplitter(lang: Lang): (text: string) => Span[] {
 
     // A short quotation stays whole: only a stop just before its closing bracket can end the sentence.
     const searched = unspaced
-      ? text.replace(SHORT_QUOTATION, (quote) => quote.replace(/[。！？!?](?=.{2})/g, '、'))
+      ? text
+          .replace(STRAIGHT_QUOTATION, '“$1”')
+          .replace(SHORT_QUOTATION, (quote) => quote.replace(/[。！？!?](?=.{2})/g, '、'))
       : text;
     for (const { 0: whole, 1: stops, 2: closers = '', index } of searched.matchAll(ending)) {
       const end = index + whole.length;

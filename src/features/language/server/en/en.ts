@@ -17,7 +17,7 @@ const BOUND_PREFIXES = wordSet(
   'anti bi co counter cross de e ex inter mid mini multi neo non post pre pro re semi sub un vice',
 );
 const DERIVED =
-  /^(?:un|re|non|anti|co|de|pre|pro|sub|over|under|mis|inter|cyber|multi|micro|super|ex|mid|post|eco|bio)-?(?=.{4})/;
+  /^(?:un|re|non|anti|co|de|pre|pro|sub|up|out|home|over|under|mis|inter|cyber|multi|micro|super|ex|mid|post|eco|bio)-?(?=.{4})/;
 const COMMON_ZIPF = 4.5;
 
 export function loadLanguage(): Language {

@@ -25,8 +25,19 @@ const QUESTION_ADVERBS = wordSet('why how where when');
 const APPROXIMATING = wordSet('about around over under');
 const DEGREES = wordSet('most more least very');
 const ADJECTIVES_BEFORE_NOUNS = wordSet('first last such long later earlier further early late next past least most');
+const MOSTLY_NOUNS = wordSet('wound ground');
+const MEASURES = wordSet('much long early far late');
+const STRANDED = wordSet('over behind before outside inside around beyond below above');
+const TAKES_ADJECTIVE =
+  /^(?:is|are|was|were|be|ha[vsd]|seem|remain|look|fe[el]|f[io]u?nd|g[eo]t|go|went|stay|ma[kd]|prove|sound|turn|gr[oe]w|ke[ep]|appear)/;
 const TAKES_GERUND = /^(?:start|beg[iau]n|stop|keep|kept|continue|avoid)/;
 
+const followsBe = (place: Place): boolean => {
+  const governor = pastAdverbs(place, 'before');
+  return isOneOf(BE, governor) || isOneOf(SUBJECTS, governor);
+};
+const isPlural = (place?: Place): boolean =>
+  /(?:[^su]s|people|police|men|children|staff|media)$/.test(place?.lower ?? '');
 const isModal = (place?: Place): boolean => isTagged(place, 'AUX') && !isOneOf(BE, place) && !isOneOf(HAVE, place);
 
 /** "Have", "do" and "be" are verbs where no other verb leans on them. */
@@ -43,14 +54,22 @@ function auxiliaryOrVerb(place: Place): Pos {
       !next || isTagged(next, 'VERB', 'AUX') || /(?:ed|en)$/.test(next.lower) || isOneOf(SUBJECTS, next);
     return isPerfect ? 'AUX' : 'VERB';
   }
-  return DO.has(lower) && (before?.lower === 'to' || isTagged(before, 'AUX')) ? 'VERB' : 'AUX';
+  const hasObject =
+    isArticle(place.after) && !place.opensSentence && !isOneOf(QUESTION_ADVERBS, before) && before?.lower !== 'what';
+  return DO.has(lower) && (before?.lower === 'to' || isTagged(before, 'AUX') || hasObject) ? 'VERB' : 'AUX';
 }
 
 function presentParticiple(lexicon: Lexicon, place: Place): Pos {
   const { pos, before, after } = place;
   const asNoun = usesAs(lexicon, place, 'NOUN');
   if (opensObject(after) && !isArticle(before) && !isTagged(before, 'ADJ')) return 'VERB';
-  if (pos === 'VERB') return isArticle(before) && !isNominal(after) && asNoun >= 0 ? 'NOUN' : pos;
+  if (pos === 'VERB') {
+    const isThing = isArticle(before)
+      ? !isNominal(after) || asNoun > 0
+      : isTagged(before, 'ADJ') || isTagged(after, 'AUX');
+    return isThing && asNoun >= 0 ? 'NOUN' : pos;
+  }
+  if (pos === 'NOUN' && followsBe(place)) return 'VERB';
   const followsPreposition = isTagged(before, 'ADP', 'SCONJ') && after !== undefined && asNoun < FAMILIAR_USES;
   return pos === 'NOUN' && (followsPreposition || TAKES_GERUND.test(before?.lower ?? '')) ? 'VERB' : pos;
 }
@@ -63,16 +82,25 @@ function pastParticiple(lexicon: Lexicon, place: Place): Pos {
   if (isOneOf(LINKING, before) && asAdjective >= 0 && !opensObject(after)) return 'ADJ';
   if (pos === 'NOUN') return usesAs(lexicon, place, 'NOUN') < 0 ? 'VERB' : pos;
   const followsSubject = isTagged(governor, 'NOUN', 'PROPN', 'PRON') && !isNominal(after);
-  const isMostlyVerb = asAdjective < FAMILIAR_USES && !isOneOf(BE, governor);
+  const asVerb = usesAs(lexicon, place, 'VERB');
+  const describes = isArticle(governor) || isOneOf(BE, governor) || (isNominal(after) && isTagged(before, 'ADP'));
+  if (describes && asAdjective >= asVerb && !opensObject(after)) return 'ADJ';
+  const isMostlyVerb = asAdjective < FAMILIAR_USES && asVerb > asAdjective && !isOneOf(BE, governor);
   return pos === 'ADJ' && (opensObject(after) || followsSubject || isMostlyVerb) ? 'VERB' : pos;
 }
 
-function verbIsNoun(place: Place, asNoun: number, asVerb: number): boolean {
+function verbIsNoun(place: Place, asNoun: number, asVerb: number, isInflected: boolean): boolean {
   const { lower, before, after } = place;
   if (asNoun < 0 || before?.lower === 'to') return false;
   if (isArticle(before) || isTagged(before, 'ADP') || before?.isPossessive) return true;
   if (lower.endsWith('s') && (isTagged(before, 'VERB') || isOneOf(BE, before))) return true;
-  return (isTagged(before, 'ADJ') && asNoun > asVerb) || (asNoun > 30 * (asVerb + 1) && !opensObject(after));
+  if (MOSTLY_NOUNS.has(lower)) return !followsBe(place) && !isTagged(before, 'PRON', 'AUX') && after?.lower !== 'up';
+  // After a singular subject a verb would end in -s.
+  if (!isInflected && asNoun > 0 && isTagged(before, 'NOUN') && !isPlural(before) && !opensObject(after)) return true;
+  return (
+    (isTagged(before, 'ADJ') && asNoun * 5 > asVerb && !opensObject(after)) ||
+    (asNoun > 30 * (asVerb + 1) && !opensObject(after))
+  );
 }
 
 function nounIsVerb(place: Place, asNoun: number, asVerb: number, isInflected: boolean): boolean {
@@ -84,17 +112,40 @@ function nounIsVerb(place: Place, asNoun: number, asVerb: number, isInflected: b
   if (lower.endsWith('s')) {
     // "The ticket grants access": a singular subject, and something to act on.
     const hasObject = isNominal(after) || isTagged(after, 'NUM') || (after?.lower === 'that' && asVerb > asNoun);
-    return hasObject && isTagged(before, 'NOUN') && !before?.lower.endsWith('s');
+    return (
+      hasObject &&
+      !isPlural(before) &&
+      !before?.isPossessive &&
+      (isTagged(before, 'NOUN') || (isTagged(before, 'PROPN') && asVerb >= asNoun))
+    );
   }
   const isPast = isInflected && isTagged(before, 'NOUN', 'PROPN', 'PRON') && after !== undefined && after.pos !== 'AUX';
-  return isModal(governor) || (asVerb > asNoun && (isPast || before?.lower === 'to'));
+  const agrees =
+    isTagged(before, 'NOUN') &&
+    isPlural(before) &&
+    !before?.isPossessive &&
+    after !== undefined &&
+    !isTagged(after, 'AUX', 'VERB') &&
+    after.lower !== 'of';
+  const followsHelp = /^help/.test(before?.lower ?? '') && (isNominal(after) || opensObject(after));
+  return (
+    isModal(governor) ||
+    followsHelp ||
+    (asVerb > asNoun && (isPast || agrees || (followsBe(place) && isInflected) || before?.lower === 'to'))
+  );
 }
 
 function adverbIsAdjective(place: Place): boolean {
   const { lower, before, after } = place;
   if (lower.endsWith('ly') && lower !== 'only') return false;
-  if (isArticle(before)) return isTagged(after, 'NOUN') || (isNominal(after) && !DEGREES.has(lower));
+  if (isArticle(before)) return isTagged(after, 'NOUN') || !DEGREES.has(lower);
   return isTagged(after, 'NOUN') && (isTagged(before, 'ADP') || ADJECTIVES_BEFORE_NOUNS.has(lower));
+}
+
+function adjectiveIsAdverb({ lower, before, after }: Place): boolean {
+  if (isNominal(after) || after?.lower === 'of' || isTagged(after, 'CCONJ')) return false;
+  if (MEASURES.has(lower) && /^(?:as|so|how|too)$/.test(before?.lower ?? '')) return true;
+  return isTagged(before, 'VERB') && !TAKES_ADJECTIVE.test(before?.lower ?? '');
 }
 
 function adjectiveIsNoun({ before, after }: Place, asNoun: number, asAdjective: number): boolean {
@@ -114,9 +165,11 @@ function openClass(lexicon: Lexicon, place: Place): Pos {
   if (isInflected && /(?:ed|en)$/.test(lower)) return pastParticiple(lexicon, place);
 
   const [asNoun, asVerb] = [usesAs(lexicon, place, 'NOUN'), verb?.uses ?? -1];
-  if (pos === 'VERB') return verbIsNoun(place, asNoun, asVerb) ? 'NOUN' : pos;
+  if (pos === 'VERB') return verbIsNoun(place, asNoun, asVerb, isInflected) ? 'NOUN' : pos;
   if (pos === 'NOUN') return nounIsVerb(place, asNoun, asVerb, isInflected) ? 'VERB' : pos;
   const asAdjective = usesAs(lexicon, place, 'ADJ');
+  if (pos === 'ADV' && isArticle(place.before) && asNoun > asAdjective && !isNominal(place.after)) return 'NOUN';
+  if (pos === 'ADJ' && usesAs(lexicon, place, 'ADV') > 0 && adjectiveIsAdverb(place)) return 'ADV';
   if (pos === 'ADV') return asAdjective >= 0 && adverbIsAdjective(place) ? 'ADJ' : pos;
   if (pos === 'ADJ' && adjectiveIsNoun(place, asNoun, asAdjective)) return 'NOUN';
   return pos === 'ADJ' && verb && isModal(pastAdverbs(place, 'before')) ? 'VERB' : pos;
@@ -128,6 +181,9 @@ function closedClass(place: Place): Pos | undefined {
   if (lower === 'there') return isTagged(after, 'AUX') || isOneOf(BE, after) || place.opensSentence ? 'PRON' : 'ADV';
   if (APPROXIMATING.has(lower) && after?.pos === 'NUM' && !/^(?:19|20)\d\d$/.test(after.lower)) return 'ADV';
   if (QUESTION_ADVERBS.has(lower) || (lower === 'no' && after?.lower === 'longer')) return 'ADV';
+  if (place.pos === 'ADP' && STRANDED.has(lower) && (!after || isTagged(after, 'CCONJ'))) return 'ADV';
+  if (lower === 'others') return 'NOUN';
+  if (/^(?:pro|anti|non)-/.test(lower) && isTagged(after, 'NOUN')) return 'ADJ';
   if (lower === 'least' && before?.lower === 'at') return 'ADJ';
   if (/^(?:Will|May)$/.test(written) && (!place.opensSentence || isTagged(after, 'PROPN'))) return 'PROPN';
   return place.pos === 'AUX' || (place.pos === 'VERB' && HAVE.has(lower)) ? auxiliaryOrVerb(place) : undefined;

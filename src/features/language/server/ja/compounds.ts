@@ -17,21 +17,22 @@ const LONGEST_COMPOUND = 4;
 const NOUN_PART = /^(?:名詞,(?!非自立|代名詞)|接頭詞)/;
 const AFFIX = /^(?:名詞,接尾|接頭詞)/;
 
+const isNumeral = (morpheme?: Morpheme): boolean => morpheme?.tag.startsWith('名詞,数') ?? false;
 const textOf = (parts: readonly Morpheme[]): string => parts.map(({ text }) => text).join('');
 
 /** 不 + 参加, 研究 + 者, 二 + 人. Two whole nouns join only where the pair is an everyday word. */
 function compoundNoun(compounds: WordTable, ahead: readonly Morpheme[]): Unit | undefined {
   let found: Unit | undefined;
   for (const [at, part] of ahead.slice(0, LONGEST_COMPOUND).entries()) {
-    if (!NOUN_PART.test(part.tag)) break;
+    if (!NOUN_PART.test(part.tag) || (at > 0 && part.start !== ahead[at - 1]?.end)) break;
     if (at === 0) continue;
     const parts = ahead.slice(0, at + 1);
     const lemma = textOf(parts);
     const [reading, pos = '', common] = compounds.get(lemma)[0] ?? [];
     const isBound = parts.some(({ tag, text }) => AFFIX.test(tag) || text.length === 1);
     const startsVerb = !AFFIX.test(part.tag) && hasKanji(part.text) && makesVerb(part, ahead[at + 1]);
-    if (parts.every(({ tag }) => tag.startsWith('名詞,数'))) {
-      found = { length: parts.length, lemma, pos: 'NUM', reading: reading ?? numberReading(parts) };
+    if (parts.every(isNumeral)) {
+      found = { length: parts.length, lemma, pos: 'NUM', reading: numberReading(parts) };
     } else if (/^(?:NOUN|ADJ|ADV)$/.test(pos) && !startsVerb && (isBound || common === '1' || !hasKanji(lemma))) {
       found = { length: parts.length, lemma, pos: pos as Pos, reading };
     }
@@ -43,6 +44,8 @@ const SOUND_CHANGES: Record<string, string> = {
   さんひゃく: 'さんびゃく',
   ろくひゃく: 'ろっぴゃく',
   はちひゃく: 'はっぴゃく',
+  なんひゃく: 'なんびゃく',
+  なんせん: 'なんぜん',
   さんせん: 'さんぜん',
   はちせん: 'はっせん',
 };
@@ -77,5 +80,7 @@ function derivedWord(compounds: WordTable, [first, second]: readonly Morpheme[])
 /** The dictionary word that starts at `at`, if IPADIC has taken one apart there. */
 export function compoundAt(compounds: WordTable, morphemes: readonly Morpheme[], at: number): Unit | undefined {
   const ahead = morphemes.slice(at, at + LONGEST_COMPOUND + 1);
+  // In 50万人 the 万 belongs to the number.
+  if (isNumeral(morphemes[at - 1]) && isNumeral(ahead[0]) && !isNumeral(ahead[1])) return undefined;
   return compoundNoun(compounds, ahead) ?? adverb(compounds, ahead) ?? derivedWord(compounds, ahead);
 }

@@ -32,6 +32,9 @@ const UNLISTED: { pattern: RegExp; tagId: number; cost: number; evenIfListed?: b
   { pattern: /[^]/uy, tagId: SYMBOL, cost: 4769 },
 ];
 const FOREIGN_WORD_COST = 3000;
+/** Beyond this, a run of katakana is more likely several loanwords than one name. */
+const LONG_NAME_LENGTH = 7;
+const EXCESS_COST = 1200;
 
 /** IPADIC predates the 2010 list of everyday kanji, which changed the standard shape of these. */
 const OLDER_KANJI: Record<string, string> = { 𠮟: '叱', 𠮷: '吉', 剝: '剥', 頰: '頬', 塡: '填' };
@@ -76,7 +79,14 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
       if (!endingAt[start]) continue;
       const word = foreign.get(start);
       if (word) {
-        offer(start, word.end, NO_ROW, /^[\d.,:-]+$/.test(word.text) ? NUMBER : NAME, FOREIGN_WORD_COST);
+        // "20 年" is read like "20年", so the word takes the space after it.
+        offer(
+          start,
+          word.end + Number(text[word.end] === ' '),
+          NO_ROW,
+          /^[\d.,:-]+$/.test(word.text) ? NUMBER : NAME,
+          FOREIGN_WORD_COST,
+        );
         continue;
       }
       let isListed = false;
@@ -89,7 +99,8 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
         if (isListed && !evenIfListed) break;
         pattern.lastIndex = start;
         if (!pattern.test(text)) continue;
-        offer(start, pattern.lastIndex, NO_ROW, tagId, cost);
+        const excess = Math.max(0, pattern.lastIndex - start - LONG_NAME_LENGTH);
+        offer(start, pattern.lastIndex, NO_ROW, tagId, cost + excess * EXCESS_COST);
         break;
       }
     }
@@ -107,10 +118,10 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
       text.length === sentence.length ? [] : [...sentence.matchAll(/𠮟|𠮷|[^]|$/g)].map(({ index }) => index);
     return cheapestPath(text).map(({ start, end, row, tagId }) => {
       const [, , reading, lemma] = row === NO_ROW ? [] : dictionary.fields(row);
-      const written = text.slice(start, end);
+      const written = text.slice(start, end).replace(/(?<=.) $/, '');
       return {
         start: sourceOffsets[start] ?? start,
-        end: sourceOffsets[end] ?? end,
+        end: sourceOffsets[start + written.length] ?? start + written.length,
         text: written,
         tag: tags[tagId] ?? '',
         lemma: lemma || written,

@@ -23,7 +23,7 @@ const DEMONSTRATIVE = /^[こそあどわ我]/;
 
 /** JMdict has 警視庁 and スマホ, but not the foreign names that are written in katakana. */
 function nameOrNoun(compounds: WordTable, { text, tag, reading }: Morpheme): Pos | undefined {
-  if (reading === undefined && /^[ァ-ヶ]{2}/.test(text)) return compounds.has(text) ? 'NOUN' : 'PROPN';
+  if (reading === undefined && /^[ァ-ヶ][ァ-ヶー]/.test(text)) return compounds.has(text) ? 'NOUN' : 'PROPN';
   if (!/^名詞,固有名詞,(?:組織|一般)/.test(tag)) return undefined;
   const [, , common] = compounds.get(text)[0] ?? [];
   return common === '1' || /^\p{Ll}+$/u.test(text) ? 'NOUN' : undefined;

@@ -48,7 +48,9 @@ const RULES: Rule[] = [
   ['間', 'あいだ', { before: /[のるい]$/ }],
   ['他', 'ほか', { before: /(?<!その)$/, after: /^[のにはも、]/ }],
   ['米', 'こめ', { before: /(?<!\p{sc=Han})$/u, after: /^[をがはもや]/ }],
-  ['金', 'かね', { before: /お$/ }],
+  ['金', 'かね', { before: /(?<![\p{sc=Han}ァ-ヶー])$/u, after: /^[をがはも]/ }],
+  ['後', 'のち', { before: /[はが、]$/, after: /^に/ }],
+  ['下', 'もと', { before: /(?:状況|条件|指導|体制|政権|法|制度|支援|監督)の$/ }],
   ['人', 'り', { before: /(?<![\d,.])[12]$/ }],
   ['人', 'にん', { before: NUMBER }],
   ['人', 'じん', { before: /(?:[ァ-ヶー]|国)$/ }],
@@ -74,7 +76,7 @@ const CONTEXT_LENGTH = 24;
 export function readInContext(sentence: string, morpheme: Morpheme): Morpheme {
   const rules = RULES_BY_TEXT.get(morpheme.text);
   if (!rules) return morpheme;
-  const textBefore = sentence.slice(Math.max(0, morpheme.start - CONTEXT_LENGTH), morpheme.start);
+  const textBefore = sentence.slice(Math.max(0, morpheme.start - CONTEXT_LENGTH), morpheme.start).trimEnd();
   const textAfter = sentence.slice(morpheme.end, morpheme.end + CONTEXT_LENGTH);
   const rule = rules.find(
     ([, , { before, after }]) => (before?.test(textBefore) ?? true) && (after?.test(textAfter) ?? true),

@@ -20,18 +20,18 @@ const FIXED_WORDS: [Pos, string][] = [
   ['CCONJ', '和 与 及 以及 或 或者 或是 跟'],
   [
     'SCONJ',
-    '但 但是 可是 而 而且 并且 然而 不过 因此 所以 如果 虽然 尽管 即使 只要 无论 不仅 于是 且 则 却 并 若 从而 然后 此外',
+    '但 但是 可是 而 而且 并且 然而 不过 因此 所以 如果 虽然 尽管 即使 只要 无论 不仅 于是 且 若 从而 然后 此外',
   ],
   ['ADP', '于 从 对 把 向 对于 关于 由于 因为 因 为了 除了 自 据 按照 随着 往 比'],
   [
     'VERB',
-    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
+    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 前往 而言 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
   ],
   [
     'ADV',
-    '不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇',
+    '则 却 并 不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇',
   ],
-  ['ADJ', '一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 相关 相同 相似'],
+  ['ADJ', '一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 众多 相关 相同 相似'],
   [
     'NOUN',
     '等 中 上 下 里 内 外 前 后 时 年 月 日 号 岁 其中 目前 现在 当时 今天 现 之后 之前 以后 以前 之间 同时 此时 本地 当地 一切',
@@ -63,18 +63,20 @@ const BY_JIEBA_TAG: Partial<Record<string, Scores>> = {
   f: [4, 0, 0, 0],
   s: [4, 0, 0, 0],
 };
-const GLOSS_WEIGHTS: Scores = [1.8, 2.6, 1.2, 2.2];
+const GLOSS_WEIGHTS: Scores = [1.9, 2.6, 1.6, 2.2];
 
 const VERB_BONUS = 2.5;
 
 const BEFORE_VERB = wordSet('所 被 地 来 去 以 而 并 则 却 且');
-const DEGREE = wordSet('很 最 更 非常 太 较 十分 相当 比较 极 更加 越来越 如此 特别');
+const DEGREE = wordSet('很 最 更 更为 较为 极为 最为 非常 太 较 十分 相当 比较 极 更加 越来越 如此 特别');
 const TAKES_ACTION_NOUN = wordSet('进行 受到 得到 做出 作出 予以 加以 展开 开展 接受 提供 获得 遭到 有 没有 经过');
 const ASPECT = wordSet('了 着 过');
 
 const lexicalScores = remembered((evidence): Scores => {
   const [tag = '', glosses = ''] = evidence.split(' ');
-  const byTag = BY_JIEBA_TAG[tag] ?? BY_JIEBA_TAG[tag.charAt(0)] ?? NO_EVIDENCE;
+  // jieba calls many ordinary words names, which says nothing of their class.
+  const isMistagged = glosses !== '' && /^n[rsz]/.test(tag);
+  const byTag = isMistagged ? NO_EVIDENCE : (BY_JIEBA_TAG[tag] ?? BY_JIEBA_TAG[tag.charAt(0)] ?? NO_EVIDENCE);
   const share = (letters: RegExp): number => (glosses.match(letters)?.length ?? 0) / (glosses.length || 1);
   const shares = [share(/[nq]/g), share(/v/g), share(/a/g), share(/d/g)];
   return byTag.map((score, at) => score + (GLOSS_WEIGHTS[at] ?? 0) * Math.sqrt(shares[at] ?? 0)) as Scores;
@@ -111,7 +113,7 @@ function contextScores(word: string, before?: Neighbour, after?: Neighbour): Sco
     0,
   );
   clue(before?.pos === 'ADJ', 1.5, 0, 0, 0);
-  clue(DEGREE.has(previous), -2, 0, 2.5, 0);
+  clue(DEGREE.has(previous) || /^[较很最]./.test(word), -2, 0, 2.5, 0);
   clue(
     before?.pos === 'ADV' || (before?.pos === 'AUX' && !ASPECT.has(previous)) || BEFORE_VERB.has(previous),
     -1.5,
@@ -137,7 +139,9 @@ function contextScores(word: string, before?: Neighbour, after?: Neighbour): Sco
     0,
     0,
   );
-  clue(next === '的', 0, 0, 1, -2);
+  clue(next === '的', 0, 0, 1.2, -2);
+  clue(before?.pos === 'NOUN' && after?.pos === 'ADP', 0, 0.5, 0, 0);
+  clue(after?.pos === 'CCONJ' || next === '等', 1, 0, 0, -1);
   clue(next === '地', -2, 0, 2, 1);
   clue(!after, 0.3, 0, 0, -3);
   return clues;
