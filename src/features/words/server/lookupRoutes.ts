@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { langSchema } from '../../../shared/model/languages';
-import { HEADLINE } from '../../../shared/model/tokens';
 import type { Db } from '../../../shared/server/database/schema';
 import { HttpError } from '../../../shared/server/errors';
 import { spendAllowance } from '../../../shared/server/rateLimit';
@@ -25,17 +24,16 @@ export interface LookupRouteParts {
   fillGap(gap: Gap): Promise<void>;
 }
 
-const indexSchema = (min: number) =>
-  z
-    .string()
-    .regex(/^-?\d{1,6}$/, 'must be a whole number')
-    .transform(Number)
-    .pipe(z.int().min(min));
-
 const querySchema = z.object({
   versionId: versionIdSchema,
-  p: indexSchema(HEADLINE),
-  t: indexSchema(0),
+  p: z
+    .string()
+    .regex(/^(-1|[0-9]{1,6})$/, "must be a paragraph's index, or -1 for the headline")
+    .transform(Number),
+  t: z
+    .string()
+    .regex(/^[0-9]{1,6}$/, "must be a token's index")
+    .transform(Number),
   native: langSchema.optional(),
 });
 

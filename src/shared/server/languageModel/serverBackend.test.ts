@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { startStandInModel } from '../../../../test/model/standInModel';
 import { createLanguageModel } from './languageModel';
 import { serverBackend } from './serverBackend';
@@ -22,7 +23,10 @@ beforeEach(async () => {
   const backend = serverBackend({ baseUrl: standIn.env.LLM_BASE_URL, apiKey: API_KEY, model: 'small' });
   model = createLanguageModel('small', backend, 3);
 });
-afterEach(() => standIn.close());
+afterEach(() => {
+  jest.useRealTimers();
+  return standIn.close();
+});
 
 const askMany = (count) => Promise.all(Array.from({ length: count }, () => model.ask(REQUEST)));
 
@@ -55,9 +59,8 @@ test('after a 429, sends nothing until Retry-After has passed', async () => {
   const times = [];
   standIn.intercept = () =>
     times.push(Date.now()) === 1 ? failure(429, { message: 'Slow down' }, { 'retry-after': '1' }) : undefined;
-  standIn.delayMs = 0;
   const first = model.ask(REQUEST);
-  await new Promise((resolve) => setTimeout(resolve, 700));
+  await sleep(700);
   await Promise.all([first, askMany(2)]);
   expect(times).toHaveLength(4);
   expect(times[3] - times[0]).toBeGreaterThanOrEqual(1000);
@@ -88,4 +91,26 @@ test.each([
   standIn.intercept = () => mishap;
   await expect(model.ask(REQUEST)).rejects.toThrow(line);
   expect(standIn.calls).toHaveLength(1);
+});
+
+test('waits as long as other requests are answered, and gives up after ten silent minutes', async () => {
+  const held = [];
+  standIn.intercept = () => new Promise((resolve) => held.push(resolve));
+  const untilHeld = async (count) => {
+    while (held.length < count) await sleep(10);
+  };
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'], advanceTimers: true });
+  const first = model.ask(REQUEST);
+  await untilHeld(1);
+  const outcome = jest.fn();
+  const second = model.ask(REQUEST).catch((error) => outcome(error.message));
+  await untilHeld(2);
+  jest.advanceTimersByTime(9 * 60_000);
+  held[0](undefined);
+  await first;
+  await jest.advanceTimersByTimeAsync(9 * 60_000);
+  expect(outcome).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(61_000);
+  await second;
+  expect(outcome).toHaveBeenCalledWith(expect.stringContaining('answered nothing for 10 minutes'));
 });

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import OpenAI, { APIConnectionError, APIConnectionTimeoutError, APIError, type ClientOptions } from 'openai';
+import OpenAI, { APIConnectionError, APIError, APIUserAbortError, type ClientOptions } from 'openai';
 import { Agent, fetch } from 'undici';
 import { z } from 'zod';
-import { MINUTE_MS } from '../../model/time';
+import { DAY_MS, MINUTE_MS } from '../../model/time';
 import { messageOf } from '../errors';
 import { ModelUnavailable, TEMPERATURE, type Backend, type ModelReply, type ModelRequest } from './backend';
 
-const TIMEOUT_MINUTES = 10;
+const SILENCE_MINUTES = 10;
 const TRIES_WHEN_FAILING = 4;
 const TRIES_WHEN_RATE_LIMITED = 8;
 const FIRST_BACKOFF_MS = 500;
@@ -48,7 +48,7 @@ function toReply(completion: unknown): ModelReply {
 
 /** How long to wait before the next try, or null if there should be none. */
 function waitAfter(error: unknown, tries: number): number | null {
-  if (!(error instanceof APIError) || error instanceof APIConnectionTimeoutError) return null;
+  if (!(error instanceof APIError) || error instanceof APIUserAbortError) return null;
   const { status, code, type, headers } = error as APIError;
   const isRateLimit = status === 429 && code !== 'insufficient_quota' && type !== 'insufficient_quota';
   const isPassing = status === undefined || status === 408 || status >= 500;
@@ -66,8 +66,8 @@ function explain(error: unknown, { baseUrl, apiKey }: ModelServer): ModelUnavail
   const message = messageOf(rootCause(error)).replace(/[\s\p{Cc}]+/gu, ' ');
   const said = (apiKey ? message.replaceAll(apiKey, '[key]') : message).slice(0, MAX_MESSAGE_CHARS);
   const line = (): string => {
-    if (error instanceof APIConnectionTimeoutError) {
-      return `gave no answer in ${TIMEOUT_MINUTES} minutes. Lower LLM_CONCURRENCY if it serves one request at a time.`;
+    if (error instanceof APIUserAbortError) {
+      return `answered nothing for ${SILENCE_MINUTES} minutes. Check that it is running, or set a faster LLM_MODEL.`;
     }
     if (error instanceof APIConnectionError) return `cannot be reached (${said}). Check LLM_BASE_URL.`;
     if (!(error instanceof APIError)) return 'did not answer with a chat completion. Check LLM_BASE_URL.';
@@ -88,12 +88,13 @@ export function serverBackend(settings: ModelServer): Backend {
     project: null,
     // The client's own retries would wait out a spent quota, and each request would wait alone.
     maxRetries: 0,
-    timeout: TIMEOUT_MINUTES * MINUTE_MS,
+    timeout: DAY_MS,
     // Node's fetch gives up on a reply after five minutes, which a model on a CPU can need.
     fetch: fetch as unknown as ClientOptions['fetch'],
     fetchOptions: { dispatcher: new Agent({ headersTimeout: 0 }) } as ClientOptions['fetchOptions'],
   });
   const refusedParameters = new Set<string>();
+  const silenceTimers = new Set<NodeJS.Timeout>();
   let pausedUntilMs = 0;
   let answered = 0;
 
@@ -107,17 +108,28 @@ export function serverBackend(settings: ModelServer): Backend {
     return Object.fromEntries(Object.entries(all).filter(([name]) => !refusedParameters.has(name)));
   }
 
+  /** A server that takes one request at a time keeps the others waiting, so only silence towards all of them counts. */
+  async function untilSilent<Result>(call: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    const silence = new AbortController();
+    const timer = setTimeout(() => silence.abort(), SILENCE_MINUTES * MINUTE_MS);
+    silenceTimers.add(timer);
+    try {
+      const result = await call(silence.signal);
+      for (const waiting of silenceTimers) waiting.refresh();
+      return result;
+    } finally {
+      clearTimeout(timer);
+      silenceTimers.delete(timer);
+    }
+  }
+
   async function send(request: ModelRequest): Promise<ModelReply> {
     const { name, messages, schema } = request;
     const optional = optionalParameters(request);
     try {
-      const completion = await client.chat.completions.create({
-        model: settings.model,
-        messages,
-        response_format: { type: 'json_schema', json_schema: { name, strict: true, schema } },
-        ...optional,
-      });
-      return toReply(completion);
+      const response_format = { type: 'json_schema', json_schema: { name, strict: true, schema } } as const;
+      const body = { model: settings.model, messages, response_format, ...optional };
+      return toReply(await untilSilent((signal) => client.chat.completions.create(body, { signal })));
     } catch (error) {
       if (!(error instanceof APIError) || ![400, 413, 422].includes(error.status)) throw error;
       const complaint = `${error.param} ${error.code} ${error.message}`;
