@@ -38,7 +38,7 @@ export function WelcomeScreen({ http, lastEmail, onSignedIn }: WelcomeScreenProp
 
   return (
     <Screen>
-      <Page style={styles.page}>
+      <Page style={[styles.page, !sent && styles.centred]}>
         <View style={styles.masthead}>
           <AppText variant="kicker" tone="muted" centred>
             {formatDate(Date.now(), 'fullDate')}
@@ -75,7 +75,8 @@ export function WelcomeScreen({ http, lastEmail, onSignedIn }: WelcomeScreenProp
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: 460, alignSelf: 'center', justifyContent: 'center' },
+  page: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  centred: { justifyContent: 'center' },
   masthead: { gap: SPACE.xs },
   pitch: { gap: SPACE.sm },
 });

@@ -1,20 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { partOfSpeechNames } from '../../../shared/app/i18n/messages/partsOfSpeech';
 import { useTheme } from '../../../shared/app/theme/theme';
-import { SPACE } from '../../../shared/app/theme/tokens';
+import { COLUMN_WIDTH, SPACE } from '../../../shared/app/theme/tokens';
+import { writesSpaces } from '../../../shared/model/languages';
 import type { Card } from '../model/card';
 
-/** A longer word is set smaller, so that it stays on one line of a small phone. */
-const LONG_WORD_LENGTH = 12;
+const SCALE = 1.9;
+const SMALLEST_PT = 16;
+const MARGINS = 88;
+const LETTER_WIDTH_EM = 0.58;
 
+/** As large as it can be without breaking in the middle. */
 export function CardWord({ card, centred }: { card: Card; centred?: boolean }): ReactElement {
-  const scale = card.lemma.length > LONG_WORD_LENGTH ? 1.3 : 1.9;
-  const sizePt = Math.round(useTheme().readingSizePt * scale);
+  const { width, fontScale } = useWindowDimensions();
+  const letters = Math.max(...card.lemma.split(' ').map(({ length }) => length));
+  const widthEm = letters * (writesSpaces(card.lang) ? LETTER_WIDTH_EM : 1) * fontScale;
+  const fittingPt = Math.max(SMALLEST_PT, (Math.min(width, COLUMN_WIDTH) - MARGINS) / widthEm);
+  const sizePt = Math.floor(Math.min(useTheme().readingSizePt * SCALE, fittingPt));
   return (
-    <AppText heading={2} variant="headline" sizePt={sizePt} lang={card.lang} centred={centred}>
+    <AppText heading={2} variant="headline" sizePt={sizePt} lang={card.lang} centred={centred} style={styles.word}>
       {card.lemma}
     </AppText>
   );
@@ -40,6 +47,7 @@ export function CardGrammar({ card, centred }: { card: Card; centred?: boolean }
 }
 
 const styles = StyleSheet.create({
+  word: { maxWidth: '100%' },
   grammar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
   centred: { justifyContent: 'center' },
 });

@@ -30,7 +30,7 @@ export const DeckRow = memo(function DeckRow(props: DeckRowProps): ReactElement 
             </AppText>
           ) : null}
         </View>
-        <StatusBadge status={status} />
+        <StatusBadge status={status} dotsLast />
       </View>
       <AppText sizePt={15} tone="muted" numberOfLines={1} style={!definition && styles.missing}>
         {definition || t(deckMessages.noDefinition)}

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { Button } from '../../../shared/app/components/Button';
 import { Pending } from '../../../shared/app/components/Pending';
@@ -52,9 +52,10 @@ function Deck({ lang }: { lang: Lang }): ReactElement {
   const filter = useCallback((status: CardStatus | null) => narrow({ status }), [narrow]);
   const open = useCallback((cardId: string) => navigation.navigate('Card', { cardId }), [navigation]);
   const renderRow = useCallback(({ item }: { item: ListedCard }) => <DeckRow {...item} onOpen={open} />, [open]);
-  const loadMore = (): void => {
-    if (listing?.cards.length === search.limit) setSearch({ ...search, limit: search.limit * 2 });
-  };
+  const loadMore = (): void =>
+    setSearch((now) =>
+      now === search && query.currentData?.cards.length === now.limit ? { ...now, limit: now.limit * 2 } : now,
+    );
 
   if (!listing?.deckSize) {
     return (
@@ -74,22 +75,24 @@ function Deck({ lang }: { lang: Lang }): ReactElement {
       </ScreenHeader>
       <SearchField text={search.text} onChange={(text) => narrow({ text })} />
       <StatusFilter status={search.status} onChange={filter} />
-      <FlashList
-        ref={list}
-        data={listing.cards}
-        renderItem={renderRow}
-        onEndReached={loadMore}
-        maintainVisibleContentPosition={KEEP_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListEmptyComponent={
-          <StateView icon="search" title={t(deckMessages.noMatchTitle)} body={t(deckMessages.noMatchBody)}>
-            <Button kind="secondary" label={t(deckMessages.showAll)} onPress={() => narrow(EVERYTHING)} />
-          </StateView>
-        }
-      />
+      <View aria-busy={!query.currentData} style={styles.results}>
+        <FlashList
+          ref={list}
+          data={listing.cards}
+          renderItem={renderRow}
+          onEndReached={loadMore}
+          maintainVisibleContentPosition={KEEP_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListEmptyComponent={
+            <StateView icon="search" title={t(deckMessages.noMatchTitle)} body={t(deckMessages.noMatchBody)}>
+              <Button kind="secondary" label={t(deckMessages.showAll)} onPress={() => narrow(EVERYTHING)} />
+            </StateView>
+          }
+        />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ count: { marginHorizontal: SPACE.sm } });
+const styles = StyleSheet.create({ count: { marginHorizontal: SPACE.sm }, results: { flex: 1 } });

@@ -30,6 +30,7 @@ export const StatusFilter = memo(function StatusFilter({ status, onChange }: Sta
           { value: 'all', label: t(deckMessages.all) },
           ...CARD_STATUSES.map((value) => ({ value, label: t(cardStatusNames[value]) })),
         ]}
+        style={styles.segments}
         value={status ?? 'all'}
         onChange={(value) => onChange(value === 'all' ? null : value)}
       />
@@ -39,5 +40,6 @@ export const StatusFilter = memo(function StatusFilter({ status, onChange }: Sta
 
 const useStyles = themedStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginTop: SPACE.xs, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  segments: { gap: SPACE.sm },
   content: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACE.md },
 }));

@@ -11,25 +11,26 @@ const MATHJAX_OPENING = /\\(?=\(|&#91;)/g;
 
 const asEntity = (character: string): string => `&#${character.charCodeAt(0)};`;
 
-const asHtml = (text: string): string =>
-  text
-    .replace(SPECIAL, asEntity)
-    .replace(FORMULA_START, (_, before: string, start: string) => before + start.replace(/\S/g, asEntity))
-    .replace(MATHJAX_OPENING, '<span>\\</span>')
+const escaped = (text: string): string => text.replace(SPECIAL, asEntity).replace(MATHJAX_OPENING, '<span>\\</span>');
+
+// Spaces first: an entity ends in a semicolon, after which a formula could start.
+const onOneLine = (html: string): string =>
+  html
     .replace(SPACE_THAT_HTML_DROPS, '&nbsp;')
+    .replace(FORMULA_START, (_, before: string, start: string) => before + start.replace(/\S/g, asEntity))
     .replace(/\r\n?|\n/g, '<br>');
 
 function backOf(card: Card): string {
   const studied = `lang=${card.lang} dir=${directionOf(card.lang)}`;
-  const sentence = sentenceParts(card).map(({ text, isWord }) => (isWord ? `<b>${asHtml(text)}</b>` : asHtml(text)));
+  const sentence = sentenceParts(card).map(({ text, isWord }) => (isWord ? `<b>${escaped(text)}</b>` : escaped(text)));
   const paragraphs = [
-    [studied, asHtml(card.reading ?? '')],
-    ['dir=auto', asHtml(card.definition)],
+    [studied, escaped(card.reading ?? '')],
+    ['dir=auto', escaped(card.definition)],
     [studied, sentence.join('')],
-    [studied, asHtml(card.example)],
-    ['dir=auto', asHtml(card.note)],
-  ];
-  return paragraphs.map(([attributes, html]) => (html ? `<p ${attributes}>${html}</p>` : '')).join('');
+    [studied, escaped(card.example)],
+    ['dir=auto', escaped(card.note)],
+  ] as const;
+  return paragraphs.map(([attributes, html]) => (html ? `<p ${attributes}>${onOneLine(html)}</p>` : '')).join('');
 }
 
 /** A text file for Anki's importer. Each row carries its card's id, so that importing again updates the same notes. */
@@ -41,6 +42,6 @@ export function ankiExport(lang: Lang, cards: readonly Card[]): string {
     `#deck:NewsVocab::${LANGUAGE_FACTS[lang].ownName}`,
     '#guid column:3',
   ];
-  const rows = cards.map((card) => [asHtml(card.lemma), backOf(card), card.id].join('\t'));
+  const rows = cards.map((card) => [onOneLine(escaped(card.lemma)), backOf(card), card.id].join('\t'));
   return `${[...header, ...rows].join('\n')}\n`;
 }

@@ -10,7 +10,7 @@ export interface SentencePart {
   isWord: boolean;
 }
 
-const BLANK = '_____';
+const BLANK = '_______';
 const LETTER = /[\p{L}\p{M}]/u;
 
 /** For a card from a client that sends no blanks: the first place where its word stands whole. */
@@ -41,7 +41,5 @@ export function sentenceParts(card: CardSentence): SentencePart[] {
 }
 
 /** Every blank is as long as any other, so that it gives nothing away. */
-export const blankedSentence = (card: CardSentence): string =>
-  sentenceParts(card)
-    .map(({ text, isWord }) => (isWord ? BLANK : text))
-    .join('');
+export const blankedParts = (card: CardSentence): SentencePart[] =>
+  sentenceParts(card).map((part) => (part.isWord ? { ...part, text: BLANK } : part));

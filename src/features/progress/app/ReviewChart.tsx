@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { useI18n } from '../../../shared/app/i18n/i18n';
@@ -7,15 +7,14 @@ import { progressMessages as messages } from '../../../shared/app/i18n/messages/
 import { directionStyle, languageProps } from '../../../shared/app/theme/script';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import type { ReviewDay } from './loadProgress';
-
-// The chart library is large, and only this screen needs it.
-const ReviewBars = lazy(async () => ({ default: (await import('./ReviewBars')).ReviewBars }));
+import { useReviewBars } from './useReviewBars';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 34;
 
 export function ReviewChart({ days }: { days: ReviewDay[] }): ReactElement {
   const { t, formatDate } = useI18n();
+  const ReviewBars = useReviewBars();
   const [width, setWidth] = useState(0);
   const counts = days.map(({ reviews }) => reviews);
   const total = counts.reduce((sum, reviews) => sum + reviews, 0);
@@ -33,9 +32,9 @@ export function ReviewChart({ days }: { days: ReviewDay[] }): ReactElement {
       {/* The library lays out from the left only, so time runs that way in every language. */}
       <View {...languageProps('en')} style={directionStyle('en')}>
         <View style={styles.plot}>
-          <Suspense>
-            {width > 0 && <ReviewBars days={days} width={width} height={PLOT_HEIGHT} axisWidth={AXIS_WIDTH} />}
-          </Suspense>
+          {ReviewBars && width > 0 && (
+            <ReviewBars days={days} width={width} height={PLOT_HEIGHT} axisWidth={AXIS_WIDTH} />
+          )}
           {total === 0 && (
             <AppText variant="caption" tone="muted" centred style={styles.empty}>
               {t(messages.chartEmpty)}

@@ -9,7 +9,6 @@ import { SPACE } from '../../../shared/app/theme/tokens';
 import { CardGrammar, CardWord } from '../../deck/app/CardWord';
 import { MarkedSentence } from '../../deck/app/MarkedSentence';
 import type { Card } from '../../deck/model/card';
-import { blankedSentence } from '../../deck/model/cloze';
 
 export function CardFront({ card, onFlip }: { card: Card; onFlip: () => void }): ReactElement {
   const styles = useStyles();
@@ -19,9 +18,7 @@ export function CardFront({ card, onFlip }: { card: Card; onFlip: () => void }):
     <Pressable tabIndex={-1} accessibilityHint={hint} onPress={onFlip} style={styles.face}>
       <CardWord card={card} centred />
       <View style={styles.rule} />
-      <AppText variant="reading" lang={card.lang} centred>
-        {blankedSentence(card)}
-      </AppText>
+      <MarkedSentence card={card} blanked centred />
     </Pressable>
   );
 }

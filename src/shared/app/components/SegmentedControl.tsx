@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles, useTheme } from '../theme/theme';
 import { SPACE } from '../theme/tokens';
 import { AppText, type Tone } from './AppText';
@@ -19,6 +19,9 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+  /** For long labels on a narrow screen. */
+  compact?: boolean;
 }
 
 /** One choice among a few, set like a newspaper's section tabs. */
@@ -26,7 +29,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.row}>
+    <View role="radiogroup" aria-label={props.label} style={[styles.row, props.style]}>
       {props.segments.map(({ value, label, note, tone = 'accent', disabled }) => {
         const chosen = value === props.value;
         return (
@@ -36,9 +39,15 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, chosen && { borderBottomColor: colors[tone] }]}
+            style={[styles.segment, props.compact && styles.compact, chosen && { borderBottomColor: colors[tone] }]}
           >
-            <AppText variant="label" sizePt={14} tone={chosen ? tone : 'muted'} centred numberOfLines={1}>
+            <AppText
+              variant="label"
+              sizePt={props.compact ? 12 : 14}
+              tone={chosen ? tone : 'muted'}
+              centred
+              numberOfLines={1}
+            >
               {label}
             </AppText>
             {note ? (
@@ -55,6 +64,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 
 const useStyles = themedStyles(() => ({
   row: { flexDirection: 'row' },
+  compact: { paddingHorizontal: 2 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

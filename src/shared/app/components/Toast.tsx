@@ -1,10 +1,13 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useI18n } from '../i18n/i18n';
+import { commonMessages } from '../i18n/messages/common';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { announceOnIos } from './announce';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 export interface Toast {
@@ -22,6 +25,7 @@ export const useToast = (): ((toast: Toast) => void) => useContext(ToastContext)
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { t } = useI18n();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
@@ -51,6 +55,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
                 </AppText>
               </Touchable>
             )}
+            <IconButton icon="close" tone="onAccent" label={t(commonMessages.close)} onPress={() => setToast(null)} />
           </View>
         )}
       </View>
@@ -62,6 +67,6 @@ const useStyles = themedStyles((colors) => ({
   place: { position: 'absolute', start: SPACE.lg, end: SPACE.lg },
   toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control, backgroundColor: colors.ink },
   text: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  action: { justifyContent: 'center', paddingHorizontal: SPACE.sm },
   inverse: { color: colors.paper },
 }));

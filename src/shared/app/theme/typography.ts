@@ -23,7 +23,7 @@ export function typography(variant: TextVariant, lang: Lang, sizePt: number = TY
     style: {
       ...textDirectionStyle(lang),
       fontFamily: fontFamilyFor(lang, face),
-      fontSize: sizePt,
+      fontSize: variant === 'kicker' && !hasCapitals(lang) ? sizePt + 1 : sizePt,
       fontWeight: weight,
       lineHeight: Math.round(sizePt * (leading + (EXTRA_LEADING[lang] ?? 0))),
       ...(variant === 'kicker' && hasCapitals(lang) && { textTransform: 'uppercase', letterSpacing: 0.8 }),

@@ -34,8 +34,12 @@ export function DailyLimitSetting(): ReactElement {
     void changeProfile({ dailyNewLimit: limitFrom(text) ?? limitBefore });
   };
   const step = (by: number): void => {
-    setTyping(null);
-    void changeProfile({ dailyNewLimit: Math.min(MAX_DAILY_NEW_LIMIT, Math.max(0, dailyNewLimit + by)) });
+    const shown = typing ? (limitFrom(typing.text) ?? typing.limitBefore) : dailyNewLimit;
+    const limit = Math.min(MAX_DAILY_NEW_LIMIT, Math.max(0, shown + by));
+    // Shown ahead of the write, so that quick taps add up.
+    const stepped = { text: String(limit), limitBefore: limit };
+    setTyping(stepped);
+    void changeProfile({ dailyNewLimit: limit }).then(() => setTyping((now) => (now === stepped ? null : now)));
   };
 
   const stepper = (

@@ -1,37 +1,28 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../../../shared/app/components/Section';
-import { SegmentedControl } from '../../../../shared/app/components/SegmentedControl';
 import { Toggle } from '../../../../shared/app/components/Toggle';
 import { useI18n } from '../../../../shared/app/i18n/i18n';
 import type { Message } from '../../../../shared/app/i18n/message';
-import { levelNames } from '../../../../shared/app/i18n/messages/levels';
 import { settingsMessages as messages } from '../../../../shared/app/i18n/messages/settings';
 import type { Lang } from '../../../../shared/model/languages';
-import { LEVELS } from '../../../../shared/model/levels';
 import { useChangeProfile, useProfile } from '../profileState';
 import { DailyLimitSetting } from './DailyLimitSetting';
 import { LanguageSetting } from './LanguageSetting';
+import { LevelSetting } from './LevelSetting';
 import { SettingRow } from './SettingRow';
 
 const READINGS: Partial<Record<Lang, Message>> = { ja: messages.furigana, zh: messages.pinyin };
 
 export function LearningSettings(): ReactElement {
   const { t } = useI18n();
-  const { studyLang, defaultLevel, showReadings } = useProfile();
+  const { studyLang, showReadings } = useProfile();
   const changeProfile = useChangeProfile();
   const readings = READINGS[studyLang];
   return (
     <Section title={t(messages.learning)}>
       <LanguageSetting field="studyLang" />
       <LanguageSetting field="nativeLang" />
-      <SettingRow label={t(messages.defaultLevel)}>
-        <SegmentedControl
-          label={t(messages.defaultLevel)}
-          segments={LEVELS.map((value) => ({ value, label: t(levelNames[value]), tone: value }))}
-          value={defaultLevel}
-          onChange={(level) => changeProfile({ defaultLevel: level })}
-        />
-      </SettingRow>
+      <LevelSetting />
       {readings && (
         <SettingRow
           label={t(readings)}

@@ -54,12 +54,10 @@ export function Specimen(): ReactElement {
         {after}
       </AppText>
       <View style={styles.gloss}>
-        <AppText variant="title" tone="onAccent" lang={clipping.lang}>
+        <AppText variant="title" tone="accent" lang={clipping.lang}>
           {clipping.lemma}
         </AppText>
-        <AppText sizePt={15} tone="onAccent">
-          {t(messages.exampleMeaning)}
-        </AppText>
+        <AppText sizePt={15}>{t(messages.exampleMeaning)}</AppText>
       </View>
     </View>
   );
@@ -83,6 +81,6 @@ const useStyles = themedStyles((colors) => ({
     columnGap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentWash,
   },
 }));

@@ -74,7 +74,7 @@ export const welcomeMessages = {
     ar: 'أرسل الرمز',
   },
   noPassword: {
-    en: 'No password needed. New here? This creates your account.',
+    en: 'No password. New here? This creates your account.',
     es: 'Sin contraseña. ¿Primera vez? Así se crea tu cuenta.',
     fr: 'Sans mot de passe. Première visite ? Votre compte sera créé.',
     de: 'Ganz ohne Passwort. Neu hier? So entsteht dein Konto.',
