@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import './audioMocks';
+import './layoutMocks';
 import './sqliteMocks';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

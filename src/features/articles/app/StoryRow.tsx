@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { Touchable } from '../../../shared/app/components/Touchable';
+import { directionStyle, languageProps } from '../../../shared/app/theme/script';
 import { themedStyles } from '../../../shared/app/theme/theme';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import { useProfile } from '../../account/app/profileState';
@@ -35,7 +36,11 @@ export const StoryRow = memo(function StoryRow({ story, place }: StoryRowProps):
 
   const open = (): void => navigation.navigate('Reader', { storyId: story.id, date: story.publishDate });
   return (
-    <Touchable onPress={open} style={[styles.row, isLead && styles.lead]}>
+    <Touchable
+      {...languageProps(studyLang)}
+      onPress={open}
+      style={[styles.row, directionStyle(studyLang), isLead && styles.lead]}
+    >
       <StoryKicker story={story} minutes={summary.readingMinutes} />
       <AppText
         lang={studyLang}

@@ -83,7 +83,7 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
   }
 
   function onScroll(): void {
-    const byLearner = viewport.onScroll() && !isCovered && !narration.playing;
+    const byLearner = viewport.onScroll() && !isCovered;
     if (byLearner && !viewport.isAtTop() && viewport.showsEnd()) finish();
   }
 

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { directionStyle, languageProps } from '../../../shared/app/theme/script';
 import { useTheme } from '../../../shared/app/theme/theme';
 import { COLUMN_WIDTH, SPACE } from '../../../shared/app/theme/tokens';
 import { StoryKicker } from '../../articles/app/StoryFacts';
@@ -34,7 +35,7 @@ export function ArticleText({ story, firstParagraph, tapped, spoken, ...shared }
 
   return (
     <>
-      <View style={styles.kicker}>
+      <View {...languageProps(version.lang)} style={[styles.kicker, directionStyle(version.lang)]}>
         <Kicker story={story} minutes={version.readingMinutes} />
       </View>
       {paragraphIndexes(version)

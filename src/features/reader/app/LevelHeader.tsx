@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../shared/app/components/IconButton';
 import { SegmentedControl } from '../../../shared/app/components/SegmentedControl';
 import { useI18n } from '../../../shared/app/i18n/i18n';
@@ -12,6 +12,9 @@ import { SPACE } from '../../../shared/app/theme/tokens';
 import { LEVELS, type Level } from '../../../shared/model/levels';
 import type { Story } from '../../articles/model/story';
 
+/** The longest level names need a smaller size below this width. */
+const NARROW = 360;
+
 interface LevelHeaderProps {
   story: Story;
   level: Level;
@@ -22,6 +25,7 @@ export const LevelHeader = memo(function LevelHeader({ story, level, onChange }:
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useI18n();
+  const compact = useWindowDimensions().width < NARROW;
   const segments = LEVELS.map((value) => {
     const disabled = !story.versions.some((version) => version.level === value);
     return {
@@ -36,7 +40,13 @@ export const LevelHeader = memo(function LevelHeader({ story, level, onChange }:
     <View style={styles.header}>
       <IconButton icon="chevron-back" label={t(commonMessages.back)} onPress={navigation.goBack} />
       <View style={styles.levels}>
-        <SegmentedControl label={t(readerMessages.level)} segments={segments} value={level} onChange={onChange} />
+        <SegmentedControl
+          label={t(readerMessages.level)}
+          segments={segments}
+          value={level}
+          onChange={onChange}
+          compact={compact}
+        />
       </View>
     </View>
   );

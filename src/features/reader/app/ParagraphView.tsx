@@ -1,10 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../shared/app/components/AppText';
-import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { useTheme } from '../../../shared/app/theme/theme';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import { HEADLINE } from '../../../shared/model/tokens';
+import { Aside } from '../../articles/app/Aside';
 import { paragraphAt } from '../../articles/model/paragraphs';
 import type { Version } from '../../articles/model/version';
 import { ReadAsOne } from './ReadAsOne';
@@ -39,7 +40,6 @@ function looksTheSame(
 /** A paragraph or the headline, with its translation under it. */
 export const ParagraphView = memo(function ParagraphView(props: ParagraphViewProps): ReactElement {
   const { version, index, translated, viewport, onWordPress, onLookUp, ...marks } = props;
-  const styles = useStyles();
   const { readingSizePt } = useTheme();
   const paragraph = useMemo(() => paragraphAt(version, index), [version, index]);
   const { lang, translation } = version;
@@ -67,7 +67,7 @@ export const ParagraphView = memo(function ParagraphView(props: ParagraphViewPro
         </ReadAsOne>
       </View>
       {translated && translation && (
-        <View style={styles.translation}>
+        <Aside lang={translation.targetLang} style={styles.translation}>
           <AppText
             lang={translation.targetLang}
             variant={isHeadline ? 'title' : 'body'}
@@ -76,12 +76,10 @@ export const ParagraphView = memo(function ParagraphView(props: ParagraphViewPro
           >
             {isHeadline ? translation.title : translation.paragraphs[index]}
           </AppText>
-        </View>
+        </Aside>
       )}
     </View>
   );
 }, looksTheSame);
 
-const useStyles = themedStyles((colors) => ({
-  translation: { marginTop: SPACE.sm, paddingStart: SPACE.md, borderStartWidth: 2, borderStartColor: colors.rule },
-}));
+const styles = StyleSheet.create({ translation: { marginTop: SPACE.sm } });

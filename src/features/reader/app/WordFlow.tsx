@@ -52,7 +52,14 @@ function Cells({
   const styles = useStyles();
   const type = typography(variant, lang, sizePt);
   const baseStyle = [type, styles.base, showReadings && { lineHeight: sizePt * 1.5 }];
-  const readingStyle = [type, styles.reading, { fontSize: sizePt * READING.size, lineHeight: sizePt * READING.line }];
+  const readingStyle = [
+    type,
+    styles.reading,
+    {
+      fontSize: sizePt * (variant === 'headline' ? READING.headlineSize : READING.size),
+      lineHeight: sizePt * READING.line,
+    },
+  ];
   const cell = (piece: Piece, sentence: number): ReactElement => {
     const parts: RubyPart[] = showReadings ? rubyParts(lang, piece.word, piece.token.reading) : [{ base: piece.word }];
     return (

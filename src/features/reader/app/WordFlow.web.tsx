@@ -3,21 +3,29 @@ import { AppText } from '../../../shared/app/components/AppText';
 import { fontFamilyFor } from '../../../shared/app/theme/script';
 import { useTheme } from '../../../shared/app/theme/theme';
 import type { Palette } from '../../../shared/app/theme/tokens';
-import type { Lang } from '../../../shared/model/languages';
+import { writesSpaces, type Lang } from '../../../shared/model/languages';
 import { piecesOf, type Piece } from '../model/pieces';
 import { rubyParts } from '../model/ruby';
 import { READING, type WordFlowProps } from './wordFlowProps';
 
-const marksIn = (colors: Palette, lang: Lang) =>
+const marksIn = (colors: Palette, lang: Lang, showReadings: boolean, isHeadline: boolean) =>
   ({
-    words: { cursor: 'pointer' },
+    words: { cursor: 'pointer', rubyAlign: 'center', wordBreak: writesSpaces(lang) ? undefined : 'keep-all' },
     spoken: { backgroundColor: colors.highlight, borderRadius: 3, boxDecorationBreak: 'clone' },
-    tapped: {
-      backgroundColor: colors.accent,
-      color: colors.onAccent,
-      borderRadius: 3,
-      boxShadow: `0 0 0 2px ${colors.accent}`,
-    },
+    // A word's box reaches into its reading, which a solid colour would hide.
+    tapped: showReadings
+      ? {
+          backgroundColor: colors.accentWash,
+          color: colors.accent,
+          borderRadius: 3,
+          boxShadow: `0 2px 0 ${colors.accent}`,
+        }
+      : {
+          backgroundColor: colors.accent,
+          color: colors.onAccent,
+          borderRadius: 3,
+          boxShadow: `0 0 0 2px ${colors.accent}`,
+        },
     saved: {
       textDecoration: `underline dotted ${colors.accent} 2px`,
       textUnderlineOffset: lang === 'ar' ? '0.5em' : '0.25em',
@@ -25,10 +33,9 @@ const marksIn = (colors: Palette, lang: Lang) =>
     reading: {
       color: colors.muted,
       fontFamily: fontFamilyFor(lang, 'sans'),
-      fontSize: `${READING.size}em`,
+      fontSize: `${isHeadline ? READING.headlineSize : READING.size}em`,
       fontWeight: 400,
       paddingInline: lang === 'zh' ? '0.15em' : 0,
-      rubyAlign: 'center',
       userSelect: 'none',
     },
   }) satisfies Record<string, CSSProperties>;
@@ -38,7 +45,11 @@ export function WordFlow(props: WordFlowProps): ReactElement {
   const { paragraph, lang, variant, sizePt, showReadings, saved, tapped, spokenSentence, onWordPress } = props;
   const { colors } = useTheme();
   const sentences = useMemo(() => piecesOf(paragraph), [paragraph]);
-  const marks = useMemo(() => marksIn(colors, lang), [colors, lang]);
+  const isHeadline = variant === 'headline';
+  const marks = useMemo(
+    () => marksIn(colors, lang, showReadings, isHeadline),
+    [colors, lang, showReadings, isHeadline],
+  );
 
   function press(event: MouseEvent): void {
     const word = (event.target as Element).closest<HTMLElement>('[data-word]');
@@ -71,6 +82,8 @@ export function WordFlow(props: WordFlowProps): ReactElement {
         {showReadings ? withReading(piece) : piece.word}
       </span>
       {piece.after}
+      {/* Lines break between words only, as they do where there are spaces. */}
+      {!writesSpaces(lang) && <wbr />}
     </Fragment>
   );
 
@@ -79,8 +92,8 @@ export function WordFlow(props: WordFlowProps): ReactElement {
       lang={lang}
       variant={variant}
       sizePt={sizePt}
-      heading={variant === 'headline' ? 1 : undefined}
-      style={showReadings && { lineHeight: Math.round(sizePt * (variant === 'headline' ? 1.9 : 2.3)) }}
+      heading={isHeadline ? 1 : undefined}
+      style={showReadings && { lineHeight: Math.round(sizePt * (isHeadline ? 1.8 : 2.3)) }}
     >
       <span onClick={press} style={marks.words}>
         {sentences.map((pieces, sentence) => (

@@ -9,7 +9,7 @@ export interface Extent {
 }
 
 /** A reading's size and its line, as shares of the text's size. */
-export const READING = { size: 0.52, line: 0.7 };
+export const READING = { size: 0.52, headlineSize: 0.4, line: 0.7 };
 
 export interface WordFlowProps {
   paragraph: Paragraph;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { Icon } from '../../../shared/app/components/Icon';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { wordMessages } from '../../../shared/app/i18n/messages/words';
-import { themedStyles, useTheme } from '../../../shared/app/theme/theme';
+import { useTheme } from '../../../shared/app/theme/theme';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import type { Lang } from '../../../shared/model/languages';
+import { Aside } from '../../articles/app/Aside';
 import type { Sense } from '../../articles/model/version';
 
 export function Meaning({ sense, lang, nativeLang }: { sense: Sense; lang: Lang; nativeLang: Lang }): ReactElement {
-  const styles = useStyles();
   const { readingSizePt } = useTheme();
   return (
     <>
@@ -18,18 +18,17 @@ export function Meaning({ sense, lang, nativeLang }: { sense: Sense; lang: Lang;
         {sense.definition}
       </AppText>
       {sense.example ? (
-        <View style={styles.example}>
+        <Aside lang={lang}>
           <AppText lang={lang} variant="reading" sizePt={Math.max(readingSizePt - 3, 16)} tone="muted">
             {sense.example}
           </AppText>
-        </View>
+        </Aside>
       ) : null}
     </>
   );
 }
 
 export function MeaningToCome({ unavailable, saved }: { unavailable: boolean; saved: boolean }): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useI18n();
   return (
@@ -53,8 +52,7 @@ export function MeaningToCome({ unavailable, saved }: { unavailable: boolean; sa
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  example: { paddingStart: SPACE.md, borderStartWidth: 2, borderStartColor: colors.rule },
+const styles = StyleSheet.create({
   notice: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   noticeText: { flex: 1 },
-}));
+});

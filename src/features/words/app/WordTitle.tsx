@@ -14,7 +14,7 @@ function nameOf(pos: Pos, lang: Lang): keyof typeof partOfSpeechNames {
   return pos === 'ADP' && lang === 'hi' ? 'postposition' : pos;
 }
 
-/** The word as written, with its reading, its lemma and its part of speech. */
+/** The word as written, with its reading, its lemma where that differs, and its part of speech. */
 export function WordTitle({ lang, use: { surface, token } }: { lang: Lang; use: WordUse }): ReactElement {
   const { t } = useI18n();
   return (
@@ -30,9 +30,11 @@ export function WordTitle({ lang, use: { surface, token } }: { lang: Lang; use: 
         ) : null}
       </View>
       <View style={styles.line}>
-        <AppText lang={lang} variant="title" sizePt={16} tone="accent" style={styles.part}>
-          {token.lemma}
-        </AppText>
+        {token.lemma !== surface && (
+          <AppText lang={lang} variant="title" sizePt={16} tone="accent" style={styles.part}>
+            {token.lemma}
+          </AppText>
+        )}
         <AppText variant="caption" sizePt={14} tone="muted">
           {t(partOfSpeechNames[nameOf(token.pos, lang)])}
         </AppText>

@@ -1,0 +1,123 @@
+import { changeContent } from '../src/features/articles/server/contentRevision';
+import { saveNarration } from '../src/features/audio/server/narrationStore';
+import { record } from '../src/features/audio/server/speech/record';
+import { describeInBrowser, SMALL_PHONE } from './support/device';
+import { eventually } from './support/eventually';
+import { button, openStory, paragraph, RAIN, setUpReaderSuite, word } from './support/reader';
+import { publishStory } from './support/stories';
+import { finishSpeaking, installVoices, isSpeaking, spoken } from './support/voices';
+
+const SAMPLE_RATE = 22_050;
+/** Hums each sentence for a second, which makes a real file with real timings. */
+const HUMMING = {
+  sampleRate: SAMPLE_RATE,
+  say: async () => Float32Array.from({ length: SAMPLE_RATE }, (_, at) => Math.sin(at / 16) / 2),
+};
+
+describeInBrowser('listening to a story', () => {
+  const suite = setUpReaderSuite();
+  const highlighted = (page) => page.locator('[aria-current=true]');
+  const expectHighlight = (page, text) => highlighted(page).filter({ hasText: text }).waitFor();
+
+  async function openRain({ withFile = false, voices = [], prepare } = {}) {
+    const { db } = suite.server;
+    const version = (await publishStory(db, RAIN)).versions.es.beginner;
+    const narration = withFile && (await record(version, HUMMING));
+    if (narration)
+      await changeContent(db, (transaction) => saveNarration(transaction, version.id, narration, new Date()));
+    const page = await suite.open({
+      viewport: SMALL_PHONE,
+      serviceWorkers: 'block',
+      async prepare(blank) {
+        await installVoices(blank, voices);
+        await blank.addInitScript(
+          'window.Audio = class extends Audio { constructor(url) { window.audio = super(url); } }',
+        );
+        await prepare?.(blank);
+      },
+    });
+    await openStory(page, 'Llueve mucho');
+    return page;
+  }
+
+  test('a file plays at three speeds, highlights each sentence in view, and marks the story read at its end', async () => {
+    const page = await openRain({ withFile: true });
+    await button(page, 'Listen').click();
+    await expectHighlight(page, 'En Lima llueve hoy.');
+    for (const [from, to] of [
+      [1, 1.25],
+      [1.25, 0.75],
+      [0.75, 1],
+    ]) {
+      await button(page, `Speed ${from}×`).click();
+      expect(await page.evaluate('[audio.playbackRate, audio.preservesPitch]')).toEqual([to, true]);
+    }
+    await button(page, 'Pause').click();
+    expect(await page.evaluate('audio.paused')).toBe(true);
+
+    await word(paragraph(page, 7), 'calles').click();
+    await button(page, 'Listen from this sentence').click();
+    await paragraph(page, 7).locator('[aria-current=true]', { hasText: 'Los niños' }).waitFor();
+    await button(page, 'Listen').waitFor();
+    expect(await highlighted(page).count()).toBe(0);
+    await eventually(async () => expect((await suite.records()).readEvents).toHaveLength(1));
+  });
+
+  test("without a file the device's voice reads, and the page follows it", async () => {
+    const page = await openRain({ voices: ['en-US', 'es-ES'] });
+    await button(page, 'Listen').click();
+    const sentences = RAIN.es.beginner.slice(0, 6).flatMap((text) => text.split(/(?<=\.) /));
+    for (const sentence of sentences) {
+      await expectHighlight(page, sentence);
+      await eventually(async () => {
+        const { y, height } = await highlighted(page).boundingBox();
+        expect(y).toBeGreaterThan(48);
+        expect(y + height).toBeLessThan(SMALL_PHONE.height - 56);
+      });
+      await finishSpeaking(page);
+    }
+    expect((await spoken(page)).slice(0, sentences.length)).toEqual(
+      sentences.map((text) => ({ text, lang: 'es-ES', rate: 1 })),
+    );
+
+    await button(page, 'Back').click();
+    await eventually(async () => expect(await isSpeaking(page)).toBe(false));
+  });
+
+  test('a tap on a word pauses the story, and the word can be heard', async () => {
+    const page = await openRain({ voices: ['es-ES'] });
+    await button(page, 'Listen').click();
+    await word(page, 'Lima').click();
+    await eventually(async () => expect(await isSpeaking(page)).toBe(false));
+    await button(page, 'Hear the word').click();
+    await eventually(async () => expect((await spoken(page)).at(-1).text).toBe('Lima'));
+  });
+
+  test('a file stops when the level changes', async () => {
+    const page = await openRain({ withFile: true });
+    await button(page, 'Listen').click();
+    await expectHighlight(page, 'En Lima');
+    await page.getByRole('radio', { name: 'Advanced' }).click();
+    await eventually(async () => expect(await page.evaluate('audio.paused')).toBe(true));
+    expect(await highlighted(page).count()).toBe(0);
+  });
+
+  test("a file that cannot be fetched falls back to the device's voice", async () => {
+    const page = await openRain({
+      withFile: true,
+      voices: ['es-ES'],
+      prepare: (blank) => blank.route('**/audio/*', (route) => route.abort()),
+    });
+    await button(page, 'Listen').click();
+    await eventually(async () => expect(await spoken(page)).toMatchObject([{ text: 'Llueve mucho' }]));
+    // expo-audio leaves the browser's refusal to play unhandled.
+    suite.device.errors.length = 0;
+  });
+
+  test('with neither a file nor a voice for the language there are no audio buttons', async () => {
+    const page = await openRain({ voices: ['en-US'] });
+    await word(page, 'Lima').click();
+    await button(page, 'Save').waitFor();
+    expect(await button(page, /Listen|Speed|Hear/).count()).toBe(0);
+  });
+});

@@ -1,0 +1,134 @@
+import { withdrawStory } from '../src/features/newsroom/server/withdrawStory';
+import { axeViolations, describeInBrowser } from './support/device';
+import { eventually } from './support/eventually';
+import { button, openStory, RAIN, setUpReaderSuite, word } from './support/reader';
+import { publishStory } from './support/stories';
+import { installVoices } from './support/voices';
+
+const EMPTY_TODAY = 'No articles yet today — check back soon';
+
+describeInBrowser('Today, Archive and offline reading', () => {
+  const suite = setUpReaderSuite();
+  const publish = (headline, options) =>
+    publishStory(suite.server.db, { es: { beginner: [headline, 'Es una noticia.'] } }, options);
+
+  test('Today lists the edition; a refresh brings a new story and drops a withdrawn one', async () => {
+    await publish('Noticia de ayer', { daysAgo: 2 });
+    const page = await suite.open();
+    await page.getByText(EMPTY_TODAY).waitFor();
+    await page.getByText('Noticia de ayer').waitFor();
+
+    const { id } = await publish('Noticia de hoy', { category: 'science' });
+    await button(page, 'Refresh').click();
+    await button(page, /^Science \w+ \d+ · 1 min Noticia de hoy Beginner$/i).waitFor();
+    expect(await page.getByText(EMPTY_TODAY).or(page.getByText('Noticia de ayer')).count()).toBe(0);
+
+    await openStory(page, 'Noticia de hoy');
+    const address = page.url();
+    await button(page, 'Back').click();
+    await withdrawStory(suite.server.db, id, new Date());
+    await button(page, 'Refresh').click();
+    await page.getByText(EMPTY_TODAY).waitFor();
+    await page.goto(address);
+    await page.getByText('This story is no longer available').waitFor();
+  });
+
+  test('Archive groups past stories by date and pages back; an old story opens, also after a reload', async () => {
+    for (let daysAgo = 0; daysAgo < 12; daysAgo++) await publish(`Noticia de hace ${daysAgo} días`, { daysAgo });
+    const page = await suite.open();
+    await button(page, 'Archive').click();
+    const oldest = page.getByText('Noticia de hace 11 días');
+    await page.getByText('Noticia de hace 1 días').waitFor();
+    expect(await button(page, /hace 0 días/).count()).toBe(0);
+    await page.mouse.move(200, 400);
+    await eventually(async () => {
+      await page.mouse.wheel(0, 600);
+      expect(await oldest.count()).toBe(1);
+    });
+    const day = new Date(Date.now() - 11 * 86_400_000).toLocaleDateString('en', { dateStyle: 'full', timeZone: 'UTC' });
+    await page.getByRole('heading', { name: day }).waitFor();
+    await oldest.click();
+    await word(page, 'noticia').waitFor();
+    await page.reload();
+    await word(page, 'noticia').click();
+    await page.getByText('meaning of noticia').waitFor();
+  });
+
+  test('offline, a story never opened can be read at every level, translated and tapped', async () => {
+    await publish('Noticia de hoy');
+    await publish('Noticia de ayer', { daysAgo: 1 });
+    await publishStory(suite.server.db, RAIN, { daysAgo: 4 });
+    await publish('Noticia vieja', { daysAgo: 5 });
+    const downloaded = new Set();
+    const prepare = (blank) =>
+      blank.on('requestfinished', (request) => request.url().includes('/versions/') && downloaded.add(request.url()));
+    const page = await suite.open({ prepare });
+    await eventually(() => expect(downloaded.size).toBe(5));
+    await page.evaluate('navigator.serviceWorker.ready');
+    // Its turn at the database comes after the last download's.
+    await openStory(page, 'Noticia de hoy');
+    await button(page, 'Back').click();
+
+    await page.context().setOffline(true);
+    await page.reload();
+    await page.getByText('Offline', { exact: true }).waitFor();
+    await button(page, 'Archive').click();
+    await page.getByText('Connect to see older stories.').waitFor();
+    await openStory(page, 'Llueve mucho');
+    await button(page, 'Translate').click();
+    await page.getByText('It is raining in Lima today').waitFor();
+    await page.getByRole('radio', { name: 'Advanced' }).click();
+    await word(page, 'barrios').first().click();
+    await page.getByText('meaning of barrio').waitFor();
+
+    await button(page, 'Back').click();
+    await page.context().setOffline(false);
+    await page.getByText('Noticia vieja').waitFor();
+  });
+
+  test('a device that has no stories says so when the server fails, and recovers', async () => {
+    await publish('Noticia de hoy');
+    const page = await suite.open({
+      serviceWorkers: 'block',
+      prepare: (blank) => blank.route('**/articles?*', (route) => route.fulfill({ status: 503, json: {} })),
+    });
+    await page.getByText('The stories could not be loaded').waitFor();
+    expect(await axeViolations(page)).toEqual([]);
+    await page.unrouteAll();
+    await button(page, 'Refresh').click();
+    await page.getByText('Noticia de hoy').waitFor();
+  });
+
+  test.each(['light', 'dark', 'sepia'])('axe finds nothing in the %s theme', async (theme) => {
+    const source = { sourceUrl: 'https://example.org/rain' };
+    await publishStory(
+      suite.server.db,
+      { es: { beginner: RAIN.es.beginner, advanced: RAIN.es.advanced }, en: RAIN.en },
+      source,
+    );
+    await publish('Noticia de ayer', { daysAgo: 2 });
+    const page = await suite.open({ settings: { theme }, prepare: (blank) => installVoices(blank, ['es-ES']) });
+    const steps = [
+      () => page.getByText('En Lima llueve').waitFor(),
+      () => button(page, 'Archive').click(),
+      () =>
+        button(page, 'Back')
+          .click()
+          .then(() => openStory(page, 'Llueve mucho')),
+      () =>
+        button(page, 'Translate')
+          .click()
+          .then(() => button(page, 'Listen').click()),
+      () => button(page, 'Look up a word').first().press('Enter'),
+      () => button(page, 'mucho').click(),
+      () =>
+        button(page, 'Save')
+          .click()
+          .then(() => button(page, 'In deck').waitFor()),
+    ];
+    for (const step of steps) {
+      await step();
+      expect(await axeViolations(page)).toEqual([]);
+    }
+  });
+});

@@ -1,0 +1,47 @@
+import { changeContent } from '../../src/features/articles/server/contentRevision';
+import { publishVersion } from '../../src/features/newsroom/server/publishVersion';
+import { addStory } from '../../src/features/newsroom/server/stories';
+import { wordUses } from '../../src/features/words/model/wordUses';
+import { addSenses } from '../../src/features/words/server/glossaries';
+import { DAY_MS } from '../../src/shared/model/time';
+
+/** Takes the sample edition out, so that a test sees only its own stories, whatever the date. */
+export const removeStories = (db) => changeContent(db, (transaction) => transaction.deleteFrom('versions').execute());
+
+export const meaningOf = (lemma) => `meaning of ${lemma}`;
+
+/** Gives every word of `version` for which `define` has a definition its place in the glossary. */
+export function addGlossary(db, version, nativeLang, define = (use) => meaningOf(use.token.lemma)) {
+  const senses = wordUses(version).flatMap((use) => {
+    const sense = { paragraph: use.paragraph, definition: define(use), example: `${use.token.lemma}, ${use.surface}.` };
+    return sense.definition ? use.tokenIndexes.map((token) => ({ ...sense, token })) : [];
+  });
+  return addSenses(db, version.id, nativeLang, senses);
+}
+
+let published = 0;
+
+/**
+ * Publishes a story through the real analyser, with no model. `texts[lang][level]` is the headline, then the
+ * paragraphs. Gives its id and `versions[lang][level]`. The first language gets a glossary into `glossedIn`.
+ */
+export async function publishStory(db, texts, { daysAgo = 0, glossedIn = 'en', define, ...source } = {}) {
+  const now = new Date(Date.now() - daysAgo * DAY_MS);
+  const [lang] = Object.keys(texts);
+  const story = {
+    ...{ key: `test:${(published += 1)}`, title: 'A story', paragraphs: [], lang, category: 'general' },
+    ...{ sourceName: 'The Harbour Post', sourceUrl: null, author: null, licence: null, publishedAt: now.toISOString() },
+    ...source,
+  };
+  const id = await addStory(db, story, { fetchedAt: now });
+  const versions = {};
+  for (const [textLang, levels] of Object.entries(texts)) {
+    versions[textLang] = {};
+    for (const [level, [title, ...paragraphs]] of Object.entries(levels)) {
+      const version = await publishVersion(db, { storyId: id, lang: textLang, level }, { title, paragraphs }, now);
+      if (textLang === lang && glossedIn) await addGlossary(db, version, glossedIn, define);
+      versions[textLang][level] = version;
+    }
+  }
+  return { id, versions };
+}

@@ -1,0 +1,16 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../test/phone/renderScreen';
+import { storyOf, versionOf } from '../../../../test/reader/versions';
+import { TodayScreen } from './TodayScreen';
+
+test('pulling down fetches the stories again', async () => {
+  const page = { articles: [], hasMore: false };
+  const http = { get: async () => ({ status: 200, data: page, headers: {} }) };
+  await renderScreen(<TodayScreen glance={null} />, { http });
+  await screen.findByText('No articles yet today — check back soon');
+
+  page.articles.push(storyOf([versionOf(['Llega la lluvia', 'Llueve.'])]));
+  const [list] = screen.container.queryAll(({ props }) => props.refreshControl);
+  await act(() => list.props.refreshControl.props.onRefresh());
+  expect(await screen.findByText(/Llega la lluvia/)).toBeOnTheScreen();
+});

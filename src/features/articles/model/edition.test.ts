@@ -1,0 +1,22 @@
+import { splitEdition, versionNearest } from './edition';
+
+const story = (releasedAt) => ({ releasedAt, publishDate: releasedAt.slice(0, 10) });
+const stories = ['2027-01-05T05:00:00Z', '2027-01-05T06:00:00Z', '2027-01-04T06:00:00Z'].map(story);
+
+test('the newest day is the edition until 26 hours after its last story', () => {
+  expect(splitEdition(stories, Date.parse('2027-01-06T07:59:00Z'))).toEqual({
+    edition: stories.slice(0, 2),
+    past: [stories[2]],
+  });
+  expect(splitEdition(stories, Date.parse('2027-01-06T08:00:00Z'))).toEqual({ edition: [], past: stories });
+  expect(splitEdition([], 0)).toEqual({ edition: [], past: [] });
+});
+
+test.each([
+  [['beginner', 'intermediate'], 'intermediate', 'intermediate'],
+  [['beginner', 'intermediate'], 'advanced', 'intermediate'],
+  [['beginner', 'advanced'], 'intermediate', 'beginner'],
+  [['advanced'], 'beginner', 'advanced'],
+])('of %j, a learner at %s gets %s', (ready, wanted, given) => {
+  expect(versionNearest({ versions: ready.map((level) => ({ level })) }, wanted).level).toBe(given);
+});

@@ -1,0 +1,126 @@
+import { versionOf } from '../../../../test/reader/versions';
+import { scriptOf } from '../model/script';
+import { listVoices } from './deviceVoice';
+import { createNarration } from './narration';
+
+const speech = jest.requireMock('expo-speech');
+const audio = jest.requireMock('expo-audio');
+const FILE = 'http://127.0.0.1/audio/a.mp3';
+const text = versionOf(['Lluvia', 'Llueve mucho. El río crece.', 'Todos esperan.']);
+const timings = scriptOf(text).map(({ paragraph, sentence }, at) => ({
+  paragraph,
+  sentence,
+  startSeconds: at * 2,
+  endSeconds: at * 2 + 1.5,
+}));
+const version = { ...text, timings };
+
+let state, events, narration;
+const player = () => audio.players.at(-1);
+const said = () => speech.utterances.map((utterance) => `${utterance.text} at ${utterance.rate}`);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  speech.utterances.length = 0;
+  speech.voices = [{ identifier: 's', language: 'es-ES' }];
+  await listVoices();
+  events = { onChange: (changed) => (state = changed), onFinished: jest.fn(), onFailed: jest.fn() };
+  narration = createNarration(events);
+});
+afterEach(() => {
+  narration.stop();
+  jest.useRealTimers();
+});
+
+describe('from a file', () => {
+  test('it plays through the silent switch and the lock screen, at its pitch, and follows the sentences', () => {
+    narration.play(version, FILE);
+    narration.setSpeed(0.75);
+    expect(audio.setAudioModeAsync).toHaveBeenLastCalledWith({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+    expect(player().setActiveForLockScreen).toHaveBeenCalledWith(true, { title: 'Lluvia' });
+    expect(player().setPlaybackRate).toHaveBeenLastCalledWith(0.75, 'high');
+    player().report({ playing: true, currentTime: 5.8 });
+    expect(state).toMatchObject({ playing: true, place: { paragraph: 0, sentence: 1 } });
+    player().report({ didJustFinish: true });
+    expect(state).toMatchObject({ playing: false, place: null });
+    expect(events.onFinished).toHaveBeenCalledTimes(1);
+    expect(player().remove).toHaveBeenCalled();
+  });
+
+  test('it starts at a chosen sentence, ignoring reports from before the seek', () => {
+    narration.play(version, FILE, { paragraph: 1, sentence: 0 });
+    expect(player().seekTo).toHaveBeenCalledWith(6, 0, 0);
+    player().report({ playing: true, currentTime: 0 });
+    expect(state.place).toEqual({ paragraph: 1, sentence: 0 });
+  });
+
+  test("it follows the system's pause and play, but not buffering or a late report", () => {
+    narration.play(version, FILE);
+    const playingAfter = (status) => (player().report(status), state.playing);
+    const reports = [
+      { playing: false },
+      { playing: true },
+      { isBuffering: true },
+      { playing: false },
+      { playing: true },
+    ];
+    expect(reports.map(playingAfter)).toEqual([true, true, true, false, true]);
+    narration.pause();
+    expect(playingAfter({ playing: true })).toBe(false);
+  });
+
+  test.each([
+    ['fails', () => player().report({ error: 'Playback error' })],
+    ['stalls', () => jest.advanceTimersByTime(10_000)],
+  ])("the device's voice goes on at the same sentence when the file %s", (_name, mishap) => {
+    narration.play(version, FILE);
+    player().report({ playing: true, currentTime: 4.5 });
+    mishap();
+    expect(said()).toEqual(['El río crece. at 1']);
+    expect(player().remove).toHaveBeenCalled();
+  });
+
+  test('a long pause is no stall', () => {
+    narration.play(version, FILE);
+    narration.pause();
+    jest.advanceTimersByTime(60_000);
+    expect(player().remove).not.toHaveBeenCalled();
+  });
+
+  test('the learner is told when there is no voice to fall back on', async () => {
+    speech.voices = [];
+    await listVoices();
+    narration.play(version, FILE);
+    player().report({ error: 'Playback error' });
+    expect(events.onFailed).toHaveBeenCalledTimes(1);
+    expect(state.playing).toBe(false);
+  });
+});
+
+test("the device's voice reads sentence by sentence, and takes one again after a pause or at a new speed", () => {
+  const finishSentence = () => speech.utterances.at(-1).onDone();
+  narration.play(version, null);
+  finishSentence();
+  narration.pause();
+  // Some systems report a stopped sentence as done.
+  finishSentence();
+  narration.play(version, null);
+  narration.setSpeed(1.25);
+  finishSentence();
+  expect(state.place).toMatchObject({ paragraph: 0, sentence: 1 });
+  finishSentence();
+  finishSentence();
+  expect(said()).toEqual([
+    'Lluvia at 1',
+    'Llueve mucho. at 1',
+    'Llueve mucho. at 1',
+    'Llueve mucho. at 1.25',
+    'El río crece. at 1.25',
+    'Todos esperan. at 1.25',
+  ]);
+  expect(events.onFinished).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,114 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Linking, Platform, StyleSheet } from 'react-native';
+import { renderScreen } from '../../../../test/phone/renderScreen';
+import { completed, storyOf, versionOf } from '../../../../test/reader/versions';
+import { wordToSave } from '../../../../test/sync/words';
+import { PALETTES } from '../../../shared/app/theme/tokens';
+import { storeStoryPage, storeVersion } from '../../articles/app/storyCache';
+import { useLatestStories } from '../../articles/app/useLatestStories';
+import { selectCards } from '../../deck/app/cardTable';
+import { saveCard } from '../../deck/app/cardWrites';
+import { ReaderScreen } from './ReaderScreen';
+
+const RAIN = completed(versionOf(['Lluvia', 'Los ríos crecen.'], { known: { ríos: { lemma: 'río' } } }));
+// A paragraph is one text to screen readers, so its words are hidden from them.
+const drawn = (text) => screen.getByText(text, { includeHiddenElements: true });
+const styleOf = (element) => StyleSheet.flatten(element.props.style);
+const tap = (text) => fireEvent.press(drawn(text), { nativeEvent: { pageY: 200 } });
+
+function InShell({ lang }) {
+  useLatestStories(lang);
+  return <ReaderScreen />;
+}
+
+async function openReader(version, { story, prepare } = {}) {
+  const rendered = await renderScreen(<InShell lang={version.lang} />, {
+    route: 'Reader',
+    params: { storyId: 'story' },
+    settings: { studyLang: version.lang },
+    async prepare(db) {
+      const content = { articles: [storyOf([version], story)], hasMore: false };
+      await storeStoryPage(db, version.lang, { content, etag: null });
+      await storeVersion(db, 'en', { content: version, etag: null });
+      await prepare?.(db);
+    },
+  });
+  await screen.findByRole('heading', { name: version.title });
+  return rendered;
+}
+
+test('a tapped word is highlighted, saved and then underlined', async () => {
+  const { db, navigation } = await openReader(RAIN);
+  await tap('ríos');
+  expect(screen.getByText(/meaning of río/)).toBeVisible();
+  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await screen.findByRole('button', { name: /In deck/ });
+  const [card] = await selectCards(db, '');
+  expect(card).toMatchObject({ lemma: 'río', definition: 'meaning of río', blanks: [[4, 8]] });
+
+  await tap('crecen.');
+  expect(styleOf(drawn('crecen')).backgroundColor).toBe(PALETTES.light.accent);
+  expect(styleOf(drawn('ríos')).textDecorationLine).toBe('underline');
+  await tap('ríos');
+  await fireEvent.press(screen.getByRole('button', { name: /In deck/ }));
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Card', params: { cardId: card.id } });
+});
+
+test('a save that fails is shown, and can be tried again', async () => {
+  const { db } = await openReader(RAIN);
+  await tap('ríos');
+  jest.spyOn(db, 'write').mockRejectedValueOnce(new Error('The disk is full.'));
+  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await screen.findByText('That could not be saved. Please try again.');
+  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await screen.findByRole('button', { name: /In deck/ });
+  expect(screen.queryByText('That could not be saved. Please try again.')).toBeNull();
+});
+
+test('a screen reader hears a paragraph as one text, and looks a word up through its action', async () => {
+  await openReader(RAIN, { prepare: (db) => saveCard(db, wordToSave('crecen')) });
+  const paragraph = screen.getByLabelText('Los ríos crecen.');
+  expect(paragraph.props.accessibilityLanguage).toBe('es');
+  expect(screen.queryAllByRole('link', { includeHiddenElements: true })).toEqual([]);
+  await fireEvent(paragraph, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await fireEvent.press(screen.getByRole('button', { name: /ríos/ }));
+  expect(screen.getByText(/meaning of río/)).toBeVisible();
+});
+
+test("the system's way back closes the sheet and keeps the article", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openReader(RAIN);
+  await tap('ríos');
+  if (Platform.OS === 'android') await act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  else await fireEvent(screen.getByLabelText('ríos'), 'accessibilityEscape');
+  expect(screen.queryByText(/meaning of río/)).toBeNull();
+  expect(screen.getByLabelText('Los ríos crecen.')).toBeVisible();
+});
+
+test('ar-bidi: Arabic that starts with a Latin word still runs from the right, in whole words', async () => {
+  await openReader(versionOf(['النفق', 'GPS لا يعمل في النفق (منذ 3 أيام).'], { lang: 'ar' }));
+  const paragraph = drawn(/GPS لا يعمل/).parent;
+  expect(styleOf(paragraph)).toMatchObject({ direction: 'rtl', writingDirection: 'rtl' });
+  expect(paragraph.children[0] === '\u200F').toBe(Platform.OS === 'android');
+  expect(drawn('يعمل').props.onPress).toBeDefined();
+});
+
+test('ja-han-glyphs: Japanese is set in a Japanese font, in cells with furigana that can be switched off', async () => {
+  const known = { 写真: { reading: 'しゃしん' }, 返す: { reading: 'かえす' } };
+  await openReader(completed(versionOf(['|本|', '|今週|、|写真||を||返す|。'], { lang: 'ja', known })));
+  expect(styleOf(drawn('写真')).fontFamily).toBe(Platform.OS === 'ios' ? 'Hiragino Mincho ProN' : 'NotoSerifJP');
+  expect(drawn('かえ').parent).toBe(drawn('返').parent);
+  await fireEvent.press(screen.getByRole('switch', { name: 'Furigana' }));
+  await waitFor(() => expect(screen.queryByText('しゃしん', { includeHiddenElements: true })).toBeNull());
+  await tap('を');
+  expect(screen.getByText(/meaning of を/)).toBeVisible();
+});
+
+test('only a web address is opened as the source', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openReader(RAIN, {
+    story: { sourceUrl: 'https://example.org/rain', licence: { name: 'CC BY', url: 'tel:112' } },
+  });
+  await fireEvent.press(screen.getByRole('link'));
+  expect(open.mock.calls).toEqual([['https://example.org/rain']]);
+});
