@@ -11,5 +11,8 @@ interface LearnerLanguages {
 export function languagesReader(db: Db): (userId: string) => Promise<LearnerLanguages> {
   const query = db.selectFrom('profiles').select(['studyLang', 'nativeLang']).where('userId', '=', '').compile();
   return async (userId) =>
-    (await db.executeQuery({ ...query, parameters: [userId] })).rows[0] ?? { studyLang: null, nativeLang: null };
+    (await db.executeQuery<LearnerLanguages>({ ...query, parameters: [userId] })).rows[0] ?? {
+      studyLang: null,
+      nativeLang: null,
+    };
 }
