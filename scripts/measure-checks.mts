@@ -1,5 +1,5 @@
 // Measures how many good texts the checks pass, and how many planted faults they catch.
-//   npx tsx scripts/measure-checks.mts DATA_FOLDER [--tuning] [--langs es,ja] [--from en] [--show]
+//   npx tsx scripts/measure-checks.mts DATA_FOLDER [--tuning] [--langs es,ja] [--from en] [--only Name] [--show]
 // DATA_FOLDER holds news/stories.jsonl (NTREX-128) and levels/onestop.jsonl (OneStopEnglish).
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
@@ -36,6 +36,7 @@ const { values: options, positionals } = parseArgs({
     show: { type: 'boolean', default: false },
     langs: { type: 'string', default: LANGUAGES.join() },
     from: { type: 'string' },
+    only: { type: 'string', default: '' },
   },
 });
 const [folder] = positionals;
@@ -91,7 +92,7 @@ async function measureStory(lines: Story, lang: Lang, from: Lang): Promise<void>
   const whole = rendering(story[from], from, story[lang], lang);
   await expectPass('Passed: whole stories', whole, true);
   for (let at = 1; at < lines[lang].length; at++) {
-    // A sentence stands under its headline's first word, so that a refused headline counts once.
+    // Each sentence stands under the headline, which is counted once, as a sentence of its own.
     const alone = rendering(
       [lines[from][0] ?? '', lines[from][at] ?? ''],
       from,
@@ -108,6 +109,7 @@ async function measureStory(lines: Story, lang: Lang, from: Lang): Promise<void>
   }
   const before = new Set((await checkText(whole)).map(({ reason }) => reason));
   for (const [name, plant] of Object.entries(PLANTERS)) {
+    if (!new RegExp(options.only).test(name)) continue;
     const kinds = CAUGHT_AS.find(([pattern]) => pattern.test(name))?.[1] ?? [];
     const random = seededRandom(`${name} ${lang} ${story.en[0]}`);
     for (let round = 0; round < PLANTINGS_A_STORY; round++) {

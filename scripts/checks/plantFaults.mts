@@ -51,12 +51,12 @@ const spoil = (change: (paragraph: string, planting: Planting) => string) => (pl
     : withParts(planting, planting.story[planting.lang].with(planting.at, changed));
 };
 
-/** Joins the start of one real word to the end of another, backwards: it looks native and means nothing. */
+/** Made from the story's own letters, so that they look native and mean nothing. */
 function inventWords(paragraph: string, planting: Planting): string {
   const { lang } = planting;
   const letters =
     lang === 'ja' ? /[ぁ-ん]/g : lang === 'zh' ? /\p{sc=Han}/gu : /(?<![\p{L}\p{M}])(?:[^\P{L}\p{Lu}]\p{M}*){5,}/gu;
-  const real = paragraph.match(letters) ?? [];
+  const real = [...new Set(planting.story[lang].join(' ').match(letters))];
   if (real.length < 4) return paragraph;
   const invent = () => {
     if (!writesSpaces(lang)) return Array.from({ length: 3 }, () => pick(real, planting)).join('');

@@ -5,6 +5,7 @@ import { englishLetters } from './length';
 import { blankQuotations, type Draft, type Part } from './passage';
 
 const LEVEL_NAME = /\bCEFR\b|\b[AB][12]\s?[–/-]\s?[ABC][12]\b/;
+const UNCLOSED_QUOTATION = /(?<=^|\s)["“„«「].*/;
 const SLACK_LETTERS = 40;
 const LONGEST_SHARE = 1.7;
 
@@ -22,23 +23,21 @@ function compile(lang: Lang) {
 
 const patterns = new Map<Lang, ReturnType<typeof compile>>();
 
-/** Whether the model is talking to us here, in the text's language or in English. People in a story speak in quotes. */
-export function isChatter(sentence: string, lang: Lang): boolean {
-  const own = blankQuotations(sentence.replace(/[()（）]/g, ' ')).replace(/’/g, "'");
-  return [lang, 'en' as const].some((each) => {
-    const { task, pointer, aside, label } = patterns.get(each) ?? compile(each);
-    patterns.set(each, { task, pointer, aside, label });
-    return label.test(own) || aside.test(own) || LEVEL_NAME.test(own) || (pointer.test(own) && task.test(own));
-  });
+function isChatter(sentence: string, lang: Lang): boolean {
+  const { task, pointer, aside, label } = patterns.get(lang) ?? compile(lang);
+  patterns.set(lang, { task, pointer, aside, label });
+  return label.test(sentence) || aside.test(sentence) || (pointer.test(sentence) && task.test(sentence));
 }
 
-function chatterIn(part: Part, lang: Lang): string | undefined {
-  const spoken = ({ words }: Part['sentences'][number]) =>
-    /["“”„«»「」]/.test(part.text) && words.every((word) => word.quoted);
-  // A quotation that runs over several sentences leaves its mark open in the first.
-  return part.sentences.find(
-    (sentence) => !spoken(sentence) && isChatter(sentence.text.replace(/["“„«「][^"“”»」]*$/, ''), lang),
-  )?.text;
+/** A sentence in which the model talks to us, in the text's language or in English. People in a story speak in quotes. */
+export function chatterIn({ text, sentences }: Part, lang: Lang): string | undefined {
+  const unquoted = blankQuotations(text.replace(/[()（）]/g, ' '))
+    .replace(UNCLOSED_QUOTATION, '')
+    .replace(/’/g, "'");
+  return sentences.find((sentence) => {
+    const own = unquoted.substring(sentence.start, sentence.start + sentence.text.length);
+    return LEVEL_NAME.test(own) || isChatter(own, lang) || isChatter(own, 'en');
+  })?.text;
 }
 
 export function checkChatter({ text, original }: Draft): Fault[] {

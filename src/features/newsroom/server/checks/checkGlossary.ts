@@ -2,7 +2,7 @@ import { LANGUAGE_FACTS, writesSpaces, type Lang } from '../../../../shared/mode
 import { wordKey } from '../../../../shared/model/wordKey';
 
 import { loadAnalyser } from '../../../language/server/loadAnalyser';
-import { isChatter } from './chatter';
+import { chatterIn } from './chatter';
 import { hasFullStop } from './cutOff';
 import { quote, type Fault } from './fault';
 import { inventedRun } from './inventedWords';
@@ -28,7 +28,7 @@ export interface GlossaryToCheck {
   entries: readonly GlossaryEntry[];
 }
 
-const LONGEST_DEFINITION_LETTERS = 110;
+const LONGEST_DEFINITION_LETTERS = 90;
 const LONGEST_EXAMPLE_LETTERS = 130;
 const FEWEST_EXAMPLE_WORDS = 2;
 const PLACEHOLDER = /^(?:n\/a|null|undefined|todo|tbd|string|definition here|<.*>)$/i;
@@ -43,7 +43,7 @@ const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N
 function debrisIn(part: Part, lang: Lang, reference: string): string | null {
   const debris = markupIn(part.text) ?? wrongScript(part.text, lang, reference) ?? loopIn(part);
   if (debris) return `has ${quote(debris)}, which does not belong there`;
-  return isChatter(part.text, lang) ? 'has a remark of your own' : null;
+  return chatterIn(part, lang) ? 'has a remark of your own' : null;
 }
 
 async function definitionProblem(entry: GlossaryEntry, study: Reader, native: Reader): Promise<string | null> {

@@ -1,9 +1,10 @@
 import { LANGUAGE_FACTS, writesSpaces } from '../../../../shared/model/languages';
 import { loadFrequency } from '../../../language/server/frequency';
 import { quote, type Fault } from './fault';
-import { mayBeName } from './names/findNames';
+import { mayBeName, spellsSounds } from './names/findNames';
 import type { GivenNames } from './names/givenNames';
 import { textOf, type Draft, type Part, type Reader, type Word } from './passage';
+import { isRunTogether } from './runTogether';
 import { OWN_LETTER } from './script';
 
 /** Any word list lacks a real word now and then, but seldom this many so close together. */
@@ -11,10 +12,12 @@ const RUN_WORDS = 3;
 const WINDOW_WORDS = 5;
 
 /** Surprise is 9 less a word's Zipf frequency: the number of zeros in its odds. These are for each character. */
-const USUAL_SURPRISE = { han: 2.8, kana: 1.9 };
+const USUAL_SURPRISE = { han: 2.7, kana: 1.7 };
 const UNKNOWN_SURPRISE = { han: 4.2, kana: 3 };
+const LONGEST_NAME_WORDS = 3;
+const SHORT_FORM_DOUBT = 2;
 const MOST_SURPRISE = 6.5;
-const MOST_EXCESS = { zh: 6, ja: 7.5 };
+const MOST_EXCESS = { zh: 5.5, ja: 6 };
 
 function unknownRun({ words }: Part, { lang, analyser }: Reader, isGiven: (word: Word) => boolean): Word[] | undefined {
   const zipf = loadFrequency(lang);
@@ -25,6 +28,7 @@ function unknownRun({ words }: Part, { lang, analyser }: Reader, isGiven: (word:
       zipf(word.surface) === 0 &&
       // Compounding and affixes can explain almost any string, so a known word must also be in use.
       (!analyser.knows(word.surface, word) || (writesSpaces(lang) && zipf(word.lemma) === 0)) &&
+      !isRunTogether(word.surface, lang) &&
       !isGiven(word),
   );
   return words
@@ -38,7 +42,7 @@ function excessSurprise(word: Word, { lang, analyser }: Reader): number {
   const han = word.surface.match(/\p{sc=Han}/gu)?.length ?? 0;
   const kana = word.surface.length - han;
   // Any two or three kana can be read as a form of some common verb.
-  const frequency = Math.max(zipf(word.surface), han === 0 && kana <= 3 ? 0 : zipf(word.lemma));
+  const frequency = Math.max(zipf(word.surface), zipf(word.lemma) - (han === 0 && kana <= 3 ? SHORT_FORM_DOUBT : 0));
   const surprise = analyser.knows(word.surface, word)
     ? Math.min(MOST_SURPRISE, 9 - frequency)
     : han * UNKNOWN_SURPRISE.han + kana * UNKNOWN_SURPRISE.kana;
@@ -50,14 +54,15 @@ function unlikelyRun({ words }: Part, reader: Reader): Word[] | undefined {
   let run: Word[] = [];
   let excess = 0;
   for (const word of words) {
-    const isName =
-      word.surface.length > 1 && mayBeName(word, reader.lang) && (word.pos === 'PROPN' || reader.lang === 'zh');
-    const isJudged = !isName && word.pos !== 'NUM' && /^[\p{sc=Han}\p{sc=Hiragana}]+$/u.test(word.surface);
+    const isListedName = word.pos === 'PROPN' && reader.analyser.knows(word.surface, word);
+    const isName = word.surface.length > 1 && (isListedName || (reader.lang === 'zh' && spellsSounds(word)));
+    const isJudged = !isName && /^[\p{sc=Han}\p{sc=Hiragana}]+$/u.test(word.surface);
     if (!isJudged || excess <= 0 || run.at(-1)?.end !== word.start) [run, excess] = [[], 0];
     if (!isJudged) continue;
     run.push(word);
-    excess += excessSurprise(word, reader);
-    if (excess > (reader.lang === 'zh' ? MOST_EXCESS.zh : MOST_EXCESS.ja)) return run;
+    excess += word.pos === 'NUM' ? 0 : excessSurprise(word, reader);
+    if (run.length > LONGEST_NAME_WORDS && excess > (reader.lang === 'zh' ? MOST_EXCESS.zh : MOST_EXCESS.ja))
+      return run;
   }
   return undefined;
 }

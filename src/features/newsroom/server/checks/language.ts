@@ -2,7 +2,7 @@ import { LANGUAGE_FACTS, type Lang } from '../../../../shared/model/languages';
 import type { Analyser } from '../../../language/server/analyser';
 import { bestLanguage, languageScores } from './detectLanguage';
 import { quote, type Fault } from './fault';
-import { isCapitalised, type Draft, type Sentence, type Word } from './passage';
+import { isCapitalised, type Draft, type Stretch, type Word } from './passage';
 import { OWN_LETTER, writesLatin } from './script';
 
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/gu;
@@ -17,7 +17,7 @@ const MOST_UNKNOWN_SHARE = 0.2;
 
 const hasLetters = ({ surface }: Word) => /\p{L}/u.test(surface);
 
-function hasOtherScript({ text, words }: Sentence, lang: Lang): boolean {
+function hasOtherScript({ text, words }: Stretch, lang: Lang): boolean {
   const plain = words.filter((word) => hasLetters(word) && !(isCapitalised(word) && /[a-z]/i.test(word.surface)));
   const own = words.filter(({ surface }) => OWN_LETTER[lang].test(surface));
   const foreign = plain.filter(({ surface }) => !OWN_LETTER[lang].test(surface));
@@ -29,7 +29,7 @@ function hasOtherScript({ text, words }: Sentence, lang: Lang): boolean {
 }
 
 /** Letter statistics alone mistake neighbours such as Spanish and Portuguese, so close calls go to the word list. */
-export async function isInOtherLanguage(sentence: Sentence, lang: Lang, analyser: Analyser): Promise<boolean> {
+export async function isInOtherLanguage(sentence: Stretch, lang: Lang, analyser: Analyser): Promise<boolean> {
   if (hasOtherScript(sentence, lang)) return true;
   if (lang === 'zh' || lang === 'ja') return false;
   const own = sentence.words.filter(({ surface }) => OWN_LETTER[lang].test(surface));

@@ -6,7 +6,7 @@ const MARKUP = [
   /&(?:[a-z]{2,8}|#x?[\da-f]+);/i,
   /\*\*|__|`|~~|(?<![\p{L}*])[*_]\p{L}[^*_]*[*_](?!\p{L})/u,
   /^(?:#{1,6}\s|[*•>]\s|-{3,}|={3,})|\s#{2,}/,
-  /\]\(|\[\/?(?:[A-Z]{3,}|\d+)\]|\[(?:insert|your|name|date|source|link)\b[^\]]*\]/,
+  /\]\(|\[\d+:|\[\/?(?:[A-Z]{3,}|\d+)\]|\[(?:insert|your|name|date|source|link)\b[^\]]*\]/,
   /[{}]|\\[nt"u]|^\["|"\]$|",\s*"$|"(?:title|paragraphs)"/,
   /https?:\/\/\S+/,
   /\uFFFD|(?![\t\n\r])\p{Cc}|\p{Cs}|\p{Emoji_Presentation}/u,

@@ -17,13 +17,17 @@ export interface Word extends Token {
   quoted: boolean;
 }
 
-export interface Sentence {
+export interface Stretch {
   text: string;
   words: Word[];
 }
 
+export interface Sentence extends Stretch {
+  start: number;
+}
+
 /** The headline or one paragraph. */
-export interface Part extends Sentence {
+export interface Part extends Stretch {
   /** What feedback calls it. */
   label: string;
   sentences: Sentence[];
@@ -71,6 +75,7 @@ export function readPart(analyser: Analyser, label: string, text: string): Part 
     text,
     words,
     sentences: sentences.map(([start, end]) => ({
+      start,
       text: text.slice(start, end),
       words: words.filter((word) => word.start >= start && word.start < end),
     })),

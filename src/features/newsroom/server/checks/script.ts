@@ -22,8 +22,7 @@ export const writesLatin = (lang: Lang): boolean => OWN_LETTER[lang] === LATIN;
 
 const HAN = /\p{sc=Han}/gu;
 const SHARED_LETTER = /[\p{sc=Latin}\p{sc=Common}]/u;
-const MIXED_WORD =
-  /\p{L}*(?:[a-z]\p{sc=Cyrillic}|\p{sc=Cyrillic}[a-z]|[a-z]\p{sc=Devanagari}|\p{sc=Devanagari}[a-z])\p{L}*/u;
+const MIXED_WORD = /\p{L}*(?:[a-z]\p{sc=Cyrillic}|\p{sc=Cyrillic}[a-z]|\p{sc=Devanagari}[a-z])\p{L}*/u;
 const FIRST_GB2312_ROW = 0xb0;
 const FIRST_GB2312_CELL = 0xa1;
 /** A name may hold one rare character. */

@@ -36,7 +36,7 @@ test('has one story in ten languages and two in English and Spanish, from "Sampl
   const stories = await database.db.selectFrom('stories').selectAll().orderBy('releasedAt').execute();
   const langsOf = ({ id }) =>
     versions
-      .filter(({ storyId }) => storyId === id)
+      .filter(({ sourceArticleId }) => sourceArticleId === id)
       .map(({ lang }) => lang)
       .sort();
   const thrice = (langs) => langs.flatMap((lang) => [lang, lang, lang]).sort();
@@ -61,7 +61,8 @@ test('every word has its meaning, into English and from English into each langua
   const gaps = new Set();
   for (const version of versions) {
     const siblings = versions.filter(
-      ({ storyId, level, lang }) => storyId === version.storyId && level === version.level && lang !== version.lang,
+      ({ sourceArticleId, level, lang }) =>
+        sourceArticleId === version.sourceArticleId && level === version.level && lang !== version.lang,
     );
     for (const { lang } of siblings.filter(({ lang }) => version.lang === 'en' || lang === 'en')) {
       for (const { surface, definition } of await meaningsOf(version, lang)) {

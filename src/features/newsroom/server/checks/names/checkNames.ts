@@ -8,9 +8,15 @@ import { placesIn } from './places';
 
 const USED_ZIPF = 3.5;
 
+/** Short names of countries are other words too: مالي, my money. */
+const isLongAndCaseless = ({ lemma }: Word) => /^[\p{Lo}\p{M}]{6,}$/u.test(lemma);
+
 const isRegionCode = (id: string) => id.length === 2;
 
 function addedNames(part: Part, { text, source, original }: Draft, given: GivenNames): string[] {
+  // A name that one paragraph accounts for may return in another, where the original says "she".
+  const isGiven = (word: Word) =>
+    text.parts.some((each) => each.words.some((same) => same.surface === word.surface && given.has(same, each)));
   const isTranslation = text.lang !== source.lang;
   const places = placesIn(part.words, text.lang);
   const addedPlaces = places.filter(
@@ -20,6 +26,7 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
         (word) =>
           word.pos === 'PROPN' ||
           !writesSpaces(text.lang) ||
+          isLongAndCaseless(word) ||
           (isCapitalised(word) && !word.opens && text.lang !== 'de'),
       ) &&
       textOf(part, words).length > 1 &&
@@ -35,7 +42,7 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
     isAcronym(word) &&
     (lostAcronym || word.surface.endsWith('s') || loadFrequency(source.lang)(word.surface) < USED_ZIPF);
   const added = namesIn(part, text, isTranslation).filter(
-    (word) => !placeWords.has(word) && !isOwnInitials(word) && !given.has(word, part),
+    (word) => !placeWords.has(word) && !isOwnInitials(word) && !isGiven(word),
   );
   return [...addedPlaces.map(({ words }) => textOf(part, words)), ...added.map(({ surface }) => surface)];
 }

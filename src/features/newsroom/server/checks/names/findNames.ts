@@ -4,26 +4,29 @@ import { loadFrequency } from '../../../../language/server/frequency';
 import { readCalendar } from '../numbers/calendar';
 import { isCapitalised, type Part, type Reader, type Word } from '../passage';
 import { OWN_LETTER, writesLatin } from '../script';
+import { isRunTogether } from '../runTogether';
+import { nameOdds, type CaselessLang } from './nameSpelling';
 
 /** The characters that Chinese keeps for the sounds of foreign names. */
 const SOUND_CHARACTERS =
   /^[阿埃艾爱安昂奥澳巴芭拜班邦保堡鲍贝本比彼毕宾波玻伯博勃卜布查察茨达戴黛丹道德登邓迪蒂丁东杜顿多厄恩尔耳法凡范菲斐费芬丰冯佛夫弗福辅傅盖甘冈戈哥格葛贡古圭哈海罕汉豪赫黑亨洪侯胡华怀惠霍基吉加贾杰捷金津京卡喀凯坎康考柯科克肯库夸奎昆拉腊莱赖兰朗劳勒雷蕾黎里理利丽莉廉列林琳隆卢鲁路露伦罗洛吕马玛迈麦曼芒梅门蒙孟米密敏明摩莫墨默姆穆拿那纳娜奈南内尼妮涅宁纽努诺欧帕派潘庞培佩彭蓬皮珀普奇齐恰乔切钦琼丘冉热茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史士舒朔斯丝松苏索塔泰坦汤唐陶特腾提汀廷通图土托脱瓦万旺威韦维薇魏温文翁沃乌伍西希悉锡夏肖歇谢辛欣休逊雅亚延扬耶叶伊依易因尤约泽扎詹芝兹佐卓]+$/;
 /** Names made of ordinary words end in the kind of thing that they name: a party, a sea, a ministry. */
 const DESCRIPTIVE_NAME =
-  /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语]$/;
-/** Letters and affixes that Hindi and Arabic words have, and foreign names do not. */
-const NATIVE_SPELLING =
-  /[णषञधभघढठखृँ-]|(?:ों|ें|एं|ित|कर्ता|हीन)$|[ةحعصضطظقذءؤئى\u064B-\u0652]|^[وبفك]?ال|^و?لل|^[متي][^اوي]{2}|(?:هم|ها|ات)$/u;
+  /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语镑超米]$/;
+/** The log odds that a Hindi or Arabic word's spelling must give, by what else speaks for a name. */
+const LEAST_ODDS = { surname: -2.8, listed: -2.2, tagged: -0.8, untagged: 0.5 };
+const SLAVIC_ENDING = /スキー$/;
+const NATIVE_ENDING = /(?<=.{4})(?:ان|ون|ين|و|ًا|ों|े|ी)$/u;
 const KATAKANA = /^[\p{scx=Katakana}]+$/u;
 const ACRONYM = /^(?:\p{Lu}\.?){2,}s?$/u;
 const EVERYDAY_ACRONYM =
-  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|PDG|Prof|Dra?|Mr?s?|Sra?|Mme|Sens?|Rep|Gov|St|M\.|[AP]\.?M\.?)$/;
+  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|СПИД\p{Ll}*|PDG|Prof|Dra?|Mr?s?|Sra?|Mme|Sens?|Rep|Gov|St|M\.|[AP]\.?M\.?)$/u;
 /** A name is about as frequent abroad as at home; an ordinary word is at least thirty times rarer there. */
 const NAME_ZIPF_GAP = 1.5;
 const EVERYDAY_NAME_ZIPF_GAP = 0.9;
 const EXONYM_ZIPF = 3.5;
 const LOANWORD_ZIPF = 4;
-const LONGEST_NAME_LETTERS = 14;
+
 const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
   en: ['es', 'de', 'fr'],
   es: ['en', 'de'],
@@ -34,12 +37,14 @@ const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
 
 export const isAcronym = ({ surface }: Word): boolean => ACRONYM.test(surface);
 
+export const spellsSounds = ({ surface }: Word): boolean => SOUND_CHARACTERS.test(surface);
+
 /** Loosely: whether the word could be a name, by its form or its tag. */
 export const mayBeName = (word: Word, lang: Lang): boolean =>
   isCapitalised(word) ||
   (!/\p{Ll}/u.test(word.surface) && (word.pos === 'PROPN' || word.pos === 'X' || lang === 'hi' || lang === 'ar')) ||
   KATAKANA.test(word.surface) ||
-  SOUND_CHARACTERS.test(word.surface);
+  spellsSounds(word);
 
 /** How much rarer the spelling is in other languages of the Latin script. */
 export function zipfGap(spelling: string, lang: Lang): number {
@@ -72,12 +77,28 @@ function isCapitalisedName(word: Word, reader: Reader, isTranslation: boolean): 
 }
 
 function isLoanwords(katakana: string): boolean {
+  if (SLAVIC_ENDING.test(katakana)) return false;
   const zipf = loadFrequency('ja');
   const cuts = Array.from({ length: Math.max(0, katakana.length - 4) }, (_, at) => at + 3);
   return cuts.some(
     (at) =>
       zipf(katakana.slice(at)) >= LOANWORD_ZIPF || (zipf(katakana.slice(0, at)) > 0 && zipf(katakana.slice(at)) > 0),
   );
+}
+
+function isCaselessName(word: Word, { words }: Part, reader: Reader & { lang: CaselessLang }): boolean {
+  const { surface, pos } = word;
+  const { lang, analyser } = reader;
+  if (pos === 'VERB' || isRunTogether(surface, lang)) return false;
+  const odds = nameOdds(surface, lang);
+  if (pos !== 'PROPN') return odds > LEAST_ODDS.untagged;
+  if (analyser.knows(surface, word) && !isOrdinaryWord(surface, reader)) return odds > LEAST_ODDS.listed;
+  // The word list lacks some duals and plurals of words that it has.
+  const stem = surface.replace(NATIVE_ENDING, '');
+  if (stem !== surface && isOrdinaryWord(stem, reader)) return false;
+  const previous = words[words.indexOf(word) - 1];
+  const isSurname = previous?.end === word.start - 1 && nameOdds(previous.surface, lang) > LEAST_ODDS.surname;
+  return odds > (isSurname && loadFrequency(lang)(surface) > 0 ? LEAST_ODDS.surname : LEAST_ODDS.tagged);
 }
 
 function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean): boolean {
@@ -94,11 +115,8 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
     return isCapitalisedName({ ...word, opens: word.opens || isTitleCase }, reader, isTranslation);
   if (/\p{Ll}/u.test(surface)) return false;
   const isKnown = analyser.knows(surface, word);
-  if (lang === 'hi' || lang === 'ar') {
-    if (surface.length > LONGEST_NAME_LETTERS) return false;
-    return isKnown ? pos === 'PROPN' && !isOrdinaryWord(surface, reader) : !NATIVE_SPELLING.test(surface);
-  }
-  if (KATAKANA.test(surface)) return pos === 'PROPN' || (!isKnown && !isLoanwords(surface));
+  if (lang === 'hi' || lang === 'ar') return isCaselessName(word, part, { lang, analyser });
+  if (KATAKANA.test(surface)) return isKnown ? pos === 'PROPN' : !isLoanwords(surface);
   const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
   if (lang === 'zh' && SOUND_CHARACTERS.test(surface)) return pos === 'PROPN' || !isKnown || isBesideDot;
   return pos === 'PROPN' && (isKnown || surface.length <= 3) && !(isTranslation && DESCRIPTIVE_NAME.test(surface));

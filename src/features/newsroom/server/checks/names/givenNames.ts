@@ -16,16 +16,27 @@ export interface GivenNames {
 }
 
 const LONGEST_JOIN_WORDS = 4;
+const SHORTEST_PIECE = 7;
 /**
  * How far a name's sound may be from a given one. The fewer names it could be by chance, the further: any word of
- * the source, any of its names, a name in the same paragraph, or one there that nothing else in the text stands for.
+ * the source, any of its names, any word or a name in the same paragraph, or one there that nothing else in the text stands for.
  */
-const REACH = { word: 0.12, name: 0.22, nearby: 0.34, spare: 0.52 };
+const REACH = { word: 0.12, name: 0.22, borrowed: 0.27, nearby: 0.34, spare: 0.55 };
 /** Between two spellings in one script a name moves less. */
 const SAME_SCRIPT_SHARE = 0.7;
 
 const bare = (surface: string) => surface.replace(/['’]s$/, '');
 const spellingOf = (word: string) => foldWord(bare(word)).replace(/[^\p{L}\p{M}]/gu, '');
+
+const LETTER_NAMES = 'ei bi si di i ef ji ech ai je ke el em en o pi kiu ar es ti iu vi dabliu eks wai zed'.split(' ');
+
+/** Other scripts write initials as they are said: BBC, बीबीसी. */
+function spokenInitials(surface: string): string[] {
+  const letters = /^[A-Z]{2,5}$/.test(surface)
+    ? [...surface].map((letter) => LETTER_NAMES[letter.charCodeAt(0) - 65] ?? '')
+    : [];
+  return letters.length > 0 ? [letters.join(''), ...letters] : [];
+}
 
 const soundsOf = ({ surface, lemma, reading }: Word, lang: Lang): string[] =>
   [...new Set([bare(surface), lemma, (lang === 'ja' && reading) || surface])].map(soundOf);
@@ -34,7 +45,12 @@ const soundsOf = ({ surface, lemma, reading }: Word, lang: Lang): string[] =>
 function joinedSounds(run: readonly Word[], lang: Lang): string[] {
   const sounds = run.map(({ surface }) => soundOf(bare(surface)));
   return [
-    ...run.flatMap((word) => [...soundsOf(word, lang), ...word.surface.split('-').map(soundOf)]),
+    ...run.flatMap((word) => [
+      ...soundsOf(word, lang),
+      ...[...word.surface.split('-'), ...spokenInitials(word.surface)].map(soundOf),
+    ]),
+    // The family name may come first: Kai-Fu Lee, 李开复.
+    ...sounds.flatMap((sound, at) => [1, 2].map((back) => sound + sounds.slice(Math.max(0, at - back), at).join(''))),
     ...sounds.flatMap((_, at) =>
       sounds.slice(at + 1, at + LONGEST_JOIN_WORDS).map((_next, more) => sounds.slice(at, at + more + 2).join('')),
     ),
@@ -88,6 +104,11 @@ function withNeighbours(word: Word, part: Part, lang: Lang): string[] {
   );
 }
 
+const endsOf = (sound: string): string[] =>
+  [...sound]
+    .slice(SHORTEST_PIECE)
+    .flatMap((_, more) => [sound.slice(0, SHORTEST_PIECE + more), sound.slice(-SHORTEST_PIECE - more)]);
+
 function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): GivenNames {
   const index = indexes.get(reference) ?? indexOf(reference);
   indexes.set(reference, index);
@@ -119,10 +140,14 @@ function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): Gi
     if (isNear(sounds, index.names, REACH.name * share) || index.names.some(overlaps)) return true;
     const counterpart = isAligned ? reference.parts[text.parts.indexOf(part)] : undefined;
     if (!counterpart) return false;
-    if (isNear(sounds, nameSounds(counterpart, reference.lang), REACH.nearby * share)) return true;
+    const nearby = nameSounds(counterpart, reference.lang);
+    if (isNear(sounds, nearby, REACH.nearby * share)) return true;
+    // A name fused with its neighbour: レイカーズデビュー, 苏格拉本.
+    const ends = isSameScript ? [] : own.flatMap((sound) => endsOf(sound));
+    if (isNear(ends, nearby, REACH.name)) return true;
     // These scripts spell a borrowed word as they do a name.
     const mayBeBorrowed = ['ja', 'hi', 'ar'].includes(text.lang) && !isSameScript;
-    if (mayBeBorrowed && isNear(own, joinedSounds(counterpart.words, reference.lang), REACH.name)) return true;
+    if (mayBeBorrowed && isNear(own, joinedSounds(counterpart.words, reference.lang), REACH.borrowed)) return true;
     const ours = nameSounds(part, text.lang).filter((sound) => !sounds.includes(sound));
     const isSpare = (other: Word) =>
       mayBeName(other, reference.lang) && !isNear(soundsOf(other, reference.lang), ours, REACH.name);

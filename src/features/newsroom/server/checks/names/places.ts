@@ -78,9 +78,13 @@ export function placesRelatedTo({ surface, lemma }: Word, lang: Lang): string[] 
   return [surface, lemma, `ال${lemma}`].slice(0, lang === 'ar' ? 3 : 2).flatMap((form) => {
     const key = keyOf(form);
     const shortest = Math.min(key.length, writesSpaces(lang) ? SHORTEST_STEM : 2);
+    // A segmenter may leave the character before it attached.
+    const fused = lang === 'zh' && key.length > 2 ? (related.get(key.slice(1)) ?? []) : [];
     return Array.from(
       { length: key.length - shortest + 1 },
       (_, more) => related.get(key.slice(0, shortest + more)) ?? [],
-    ).flat();
+    )
+      .flat()
+      .concat(fused);
   });
 }

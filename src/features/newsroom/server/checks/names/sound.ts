@@ -9,7 +9,7 @@ type Respelling = [RegExp, string];
 const BY_SCRIPT: [RegExp, Respelling[]][] = [
   [/\p{sc=Latin}/u, [
     [/ph/g, 'f'], [/(?<=[aeiou])gh/g, ''], [/([tgkwr])h/g, '$1'], [/x/g, 'ks'], [/t?s?ch(?=[lr])|c?qu?|ck/g, 'k'], [/sc?h/g, 'X'], [/t?ch/g, 'Q'],
-    [/c(?=[eiy])|t?z/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng\b/g, 'n'],
+    [/c(?=[eiy])|t?z|ts/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng\b/g, 'n'],
   ]],
   [/\p{sc=Han}/u, [[/ng/g, 'n'], [/ch|q/g, 'C'], [/zh/g, 'j'], [/sh|x/g, 'X'], [/[cz]/g, 's'], [/y/g, 'i']]],
   [/[\p{sc=Katakana}\p{sc=Hiragana}]/u, [[/sh(?:iy)?/g, 'X'], [/ch(?:iy)?/g, 'C'], [/jiy/g, 'j'], [/ts|z/g, 's'], [/i?y/g, 'i']]],
@@ -38,8 +38,8 @@ const SAME = 'qk qg qj qc qx ry';
 const ALIKE = 'bp dt gk mn fv vw bv sx jx jc cx cs gj st fp wu wo ij hj hk gh';
 /** What a script cannot tell apart, or writes with another sound. */
 const MERGED: Partial<Record<Lang, { same: string; alike: string }>> = {
-  zh: { same: 'lr vw fv sx mn jg jk ck', alike: 'ly fh hx tc dj ks qs qh hw rj rx' },
-  ja: { same: 'lr bv wu ly sx', alike: 'fh tc dj js ds vw' },
+  zh: { same: 'lr vw fv sx mn jg jk ck dt', alike: 'ly fh hx tc tx js dj ks qs qh hw rj rx' },
+  ja: { same: 'lr bv wu ly sx', alike: 'fh tc tx dj js ds vw' },
   ar: { same: 'bp fv wu wo gj cx ij', alike: 'kj ds' },
   hi: { same: 'vw mn', alike: 'js ni' },
   ru: { same: 'vw wu', alike: 'hx' },

@@ -12,7 +12,7 @@ export interface CalendarName {
 
 const OTHER_LOCALES: Partial<Record<Lang, string[]>> = { ar: ['ar-SY'], de: ['de-AT'] };
 const AMBIGUOUS =
-  /^(?:may|march|august|mars|marco|mayo|julio|domingo|сред|ма[йяе]$|март[аы]?$|اب$|الاحد|الاثنين|مارس|اذار)/;
+  /^(?:may|march|august|mars|marco|mayo|julio|domingo|сред|ма[йяе]$|март[аы]?$|[وبل]?(?:اب$|الاحد|الاثنين|مارس))/;
 /** A year that starts on a Monday. */
 const YEAR = 2024;
 

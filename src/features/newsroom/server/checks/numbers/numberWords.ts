@@ -28,7 +28,7 @@ export const foldWord = (word: string): string =>
   word
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u0305]|[\u0307-\u036F]|[\u064B-\u0655]|\u093C/g, '')
+    .replace(/[\u0300-\u0305]|[\u0307-\u036F]|[\u064B-\u0652]|(?<=ا)[\u0653-\u0655]|\u093C/g, '')
     .normalize('NFC')
     .replace(/\u0901|[नम]\u094D(?=[क-ह])/gu, '\u0902');
 
@@ -48,7 +48,7 @@ function stem(word: string, lang: Lang): string {
   const bare =
     lang === 'ar'
       ? folded
-          .replace(/^ال(?=...)/, '')
+          .replace(/^ال(?!ف)(?=...)/, '')
           .replace(/ين$/, 'ون')
           .replace('مائ', 'مئ')
       : folded;

@@ -103,7 +103,12 @@ function continues(previous: Term, term: Term, text: string, lang: Lang): boolea
   const gap = text.slice(previous.end, term.start).replace(/[\s-]/g, '');
   if (term.readings) return gap === '' && previous.role === 'scale' && lang === 'hi';
   if (term.role === 'scale') return gap === '' && (previous.role !== 'hint' || !Number.isInteger(previous.value));
-  if (previous.readings || previous.role === 'hint' || (gap !== '' && gap !== NUMBER_FORMS[lang].and)) return false;
+  if (
+    previous.readings ||
+    (previous.role === 'hint' && lang !== 'ar') ||
+    (gap !== '' && gap !== NUMBER_FORMS[lang].and)
+  )
+    return false;
   // Arabic says the units first.
   return (
     (previous.value >= 20 && term.value < previous.value) ||
