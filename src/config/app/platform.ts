@@ -20,6 +20,9 @@ export const prepareDevice = (_onObstacle: (obstacle: Obstacle) => void): Promis
 
 export const onFirstScreen = (): void => void hideAsync();
 
+/** Only a browser remembers the screen, in its address. */
+export const forgetScreen = (): void => undefined;
+
 /** Makes what the system draws, such as the keyboard and the window behind the app, match the app. */
 export function matchSystem(colors: Palette, choice: ThemeChoice, _lang: Lang): void {
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : colors.scheme);

@@ -34,6 +34,8 @@ export function onFirstScreen(): void {
   navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
 }
 
+export const forgetScreen = (): void => history.replaceState(null, '', '/');
+
 export function matchSystem(colors: Palette, _choice: ThemeChoice, lang: Lang): void {
   const page = document.documentElement;
   page.lang = lang;

@@ -15,6 +15,7 @@ import type { SyncReply } from '../../features/sync/model/protocol';
 import { openLocalDatabase, type LocalDatabase } from '../../shared/app/database/localDatabase';
 import { connectivitySlice } from '../../shared/app/http/connectivity';
 import { createHttpClient, RequestError } from '../../shared/app/http/httpClient';
+import { queries } from '../../shared/app/store/queries';
 import type { Services } from '../../shared/app/store/services';
 import { syncStatusChanged } from '../../shared/app/syncStatusSlice';
 import { API_URL } from './apiUrl';
@@ -80,6 +81,7 @@ export async function openSession(
     // The token goes last: an erasure that is cut short is then finished at the next start.
     await (erase ? db.erase() : db.close());
     await (erase ? forgetUser(user.id) : forgetToken());
+    store.dispatch(queries.util.resetApiState());
   }
   function end({ erase }: { erase: boolean }): void {
     if (requests.signal.aborted) return;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { loadDeviceAccounts } from '../../features/account/app/deviceAccounts';
 import type { SignInReply } from '../../features/account/model/signIn';
-import { prepareDevice, type Obstacle } from './platform';
+import { forgetScreen, prepareDevice, type Obstacle } from './platform';
 import { openSession, type Session } from './session';
 
 export type Stage =
@@ -24,8 +24,9 @@ export function useStage(): Stages {
       await after;
       await prepareDevice((name) => setStage({ name }));
       const { signedIn, users } = await loadDeviceAccounts();
-      if (!signedIn) return { name: 'welcome', lastEmail: users[0]?.email };
-      return { name: 'signedIn', session: await openSession(signedIn, start) };
+      if (signedIn) return { name: 'signedIn', session: await openSession(signedIn, start) };
+      forgetScreen();
+      return { name: 'welcome', lastEmail: users[0]?.email };
     }
     setStage({ name: 'starting' });
     nextStage().then(setStage, (error: unknown) => {
