@@ -29,7 +29,10 @@ async function sqliteDialect(dataDir: string): Promise<Dialect> {
     max: 300,
     memoMethod: (sql) => file.prepare(sql),
   });
-  return new SqliteDialect({ database: { close: () => file.close(), prepare: (sql) => statements.memo(sql) } });
+  // On a full disk SQLite rolls back by itself, and failing to do so again would hide the cause.
+  const prepare = (sql: string): BetterSqlite3.Statement =>
+    statements.memo(sql === 'rollback' && !file.inTransaction ? 'select 1' : sql);
+  return new SqliteDialect({ database: { close: () => file.close(), prepare } });
 }
 
 async function postgresDialect(connectionString: string): Promise<Dialect> {
