@@ -28,6 +28,13 @@ export function writeAsset(name: string, content: Uint8Array): void {
   console.log(`${name}: ${Math.round(packed.length / 1024)} kB`);
 }
 
+/** A source's licence travels with what is derived from it. */
+export function writeLicence(source: string, text: string): void {
+  const folder = packagePath('assets', 'language', 'licences');
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(path.join(folder, `${source}.txt`), text);
+}
+
 /** Writes rows for `loadWordTable`. Rows of one word keep their order. */
 export function writeWordTable(name: string, rows: [word: string, ...fields: (string | number)[]][]): void {
   rows.sort(([a], [b]) => (a < b ? -1 : Number(a > b)));

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PARTICLES } from '../../src/features/language/server/en/phrasalVerbs';
-import { fetchSource, writeWordTable } from './assetFiles.mts';
+import { fetchSource, writeLicence, writeWordTable } from './assetFiles.mts';
 
 const CLASSES = { noun: 'NOUN', verb: 'VERB', adj: 'ADJ', adv: 'ADV' };
 const SENSE_CLASSES = ['', 'NOUN', 'VERB', 'ADJ', 'ADV', 'ADJ'];
@@ -45,4 +45,6 @@ for (const [file, pos] of Object.entries({ noun: 'NOUN', verb: 'VERB', adjective
   }
 }
 
+const notice = readFileSync(path.join(wordnet, 'data.adv'), 'utf8').match(/(?<=^ {2}\d+ ).*/gm) ?? [];
+writeLicence('wordnet', `${notice.map((line) => line.trim()).join('\n')}\n`);
 writeWordTable('en-words.tsv', [...rows.values()]);

@@ -4,7 +4,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { toHiragana } from '../../src/features/language/server/ja/kana';
-import { fetchSource, writeAsset, writeWordTable } from './assetFiles.mts';
+import { fetchSource, writeAsset, writeLicence, writeWordTable } from './assetFiles.mts';
 
 interface Headword {
   word: string;
@@ -16,7 +16,7 @@ interface Headword {
 
 // A particle or adverb and a verb that keeps its meaning. Opaque ones (について, として) stay whole.
 const TRANSPARENT_PHRASE =
-  /^(という|といった|といって|によ[っりる]|にわた|にかけ|に対[しす]|に関[しす]|に従|を通|をめぐ|[こそ]う(した|いう|いった))/;
+  /^(という|といった|といって|によ[っりる]|にわた|にかけ|につれ|に[当あ]た|に際|に対[しす]|に関[しす]|に従|を通|をめぐ|[こそ]う(した|いう|いった))/;
 const POTENTIAL_ENDINGS = 'えけげせてねべめれ';
 const PLAIN_ENDINGS = 'うくぐすつぬぶむる';
 
@@ -37,6 +37,8 @@ function readJmdict(): Map<string, Headword> {
   const headwords = new Database(file, { readonly: true }).prepare<[], Headword>(query).all();
   return new Map(headwords.map((headword) => [headword.word, headword]));
 }
+
+writeLicence('ipadic', `${linesOf('COPYING').join('\n')}\n`);
 
 const jmdict = readJmdict();
 const entries = readdirSync(ipadic)
@@ -60,8 +62,8 @@ const godanVerbs = new Set(entries.filter(({ conjugation }) => conjugation.start
 /** IPADIC lists 買える as a verb of its own. It is 買う, unless JMdict gives it an everyday meaning of its own (続ける). */
 function plainForm(base: string, conjugation: string): string {
   // IPADIC reads 接して as a form of the literary 接す.
-  if (conjugation.startsWith('五段・サ') && jmdict.get(`${base}る`)?.kinds.includes('suru verb - special'))
-    return `${base}る`;
+  const isLiterary = conjugation.startsWith('五段・サ') && !jmdict.get(base)?.common;
+  if (isLiterary && jmdict.get(`${base}る`)?.kinds.includes('suru verb - special')) return `${base}る`;
   const ending = PLAIN_ENDINGS[POTENTIAL_ENDINGS.indexOf(base.at(-2) ?? '?')];
   if (!conjugation.startsWith('一段') || !ending) return base;
   const plain = base.slice(0, -2) + ending;
@@ -106,7 +108,7 @@ writeWordTable(
     .filter((headword) => kindOf(headword) && /^(?=.*[\p{sc=Han}ァ-ヶ])[\p{sc=Han}ぁ-ヶー]{2,10}$/u.test(headword.word))
     .filter(
       ({ word, common }) =>
-        common || word.length <= (/^[ァ-ヶー]+$/.test(word) ? 8 : /[うくぐすつぬぶむる]$/.test(word) ? 6 : 4),
+        common || word.length <= (/^[ァ-ヶー]+$/.test(word) ? 10 : /[うくぐすつぬぶむる]$/.test(word) ? 6 : 4),
     )
     .map((headword) => [
       headword.word,

@@ -18,5 +18,10 @@ async function* analysedLines(analyser: Analyser): AsyncGenerator<string> {
 /** Prints a JSON line for each line of standard input. */
 export async function analyse({ lang }: { lang: string }): Promise<void> {
   if (!isLang(lang)) throw new OperatorError(`Unknown language "${lang}". The languages are ${LANGUAGES.join(', ')}.`);
-  await pipeline(analysedLines(await loadAnalyser(lang)), process.stdout, { end: false });
+  await pipeline(analysedLines(await loadAnalyser(lang)), process.stdout, { end: false }).catch(
+    (error: NodeJS.ErrnoException) => {
+      // The reader has seen enough, as with `| head`.
+      if (error.code !== 'EPIPE') throw error;
+    },
+  );
 }

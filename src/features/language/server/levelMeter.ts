@@ -16,13 +16,13 @@ export interface Calibration {
 export const CALIBRATION: Record<Lang, Calibration> = {
   en: { wordsPerEnglishWord: 1, zipfShift: 0 },
   es: { wordsPerEnglishWord: 1.14, zipfShift: 0.25 },
-  fr: { wordsPerEnglishWord: 1.19, zipfShift: 0.29 },
+  fr: { wordsPerEnglishWord: 1.18, zipfShift: 0.28 },
   de: { wordsPerEnglishWord: 1.01, zipfShift: 0.5 },
-  pt: { wordsPerEnglishWord: 1.04, zipfShift: 0.14 },
-  ru: { wordsPerEnglishWord: 0.91, zipfShift: 0.7 },
+  pt: { wordsPerEnglishWord: 1.04, zipfShift: 0.26 },
+  ru: { wordsPerEnglishWord: 0.91, zipfShift: 0.75 },
   zh: { wordsPerEnglishWord: 0.98, zipfShift: -0.66 },
-  ja: { wordsPerEnglishWord: 1.12, zipfShift: 0.5 },
-  hi: { wordsPerEnglishWord: 1.24, zipfShift: 0.21 },
+  ja: { wordsPerEnglishWord: 1.12, zipfShift: 0.52 },
+  hi: { wordsPerEnglishWord: 1.23, zipfShift: 0.2 },
   ar: { wordsPerEnglishWord: 0.92, zipfShift: 0.37 },
 };
 

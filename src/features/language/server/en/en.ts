@@ -5,6 +5,7 @@ import { wordSet } from '../wordSet';
 import { CLITIC, guessLemma, loadLexicon, OPEN_CLASSES } from './lexicon';
 import { createTagger } from './partsOfSpeech';
 import { linkPhrasalVerbs } from './phrasalVerbs';
+import { FAMILIAR_USES } from './place';
 
 const CONTRACTED: Record<string, string> = {
   "won't": 'will',
@@ -26,13 +27,19 @@ export function loadLanguage(): Language {
   const tag = createTagger(lexicon);
   const isListed = (word: string): boolean => OPEN_CLASSES.some((pos) => lexicon.find(word, pos));
 
-  /** "well-known" and "co-founder" are words; "London-based" is two. */
+  const isFixed = (word: string): boolean =>
+    OPEN_CLASSES.some(
+      (pos) => (lexicon.find(word, pos)?.uses ?? -1) >= (pos === 'NOUN' || /ed$|^.-/.test(word) ? 0 : FAMILIAR_USES),
+    ) ||
+    (isListed(word) && !word.split('-').every(isListed));
+
+  /** "well-known" and "co-founder" are words; "London-based" and "award-winning" are two each. */
   function splitCompound(word: Word): Word[] {
     if (!word.text.includes('-')) return [word];
     const lower = word.text.toLowerCase().replace(CLITIC, '');
     const parts = word.text.split('-');
     const isCode = /^\p{Lu}+-\d+$|^[\d-]+$/u.test(word.text);
-    if (isCode || isListed(lower) || (parts.length === 2 && BOUND_PREFIXES.has(lower.split('-')[0] ?? '')))
+    if (isCode || isFixed(lower) || (parts.length === 2 && BOUND_PREFIXES.has(lower.split('-')[0] ?? '')))
       return [word];
     let start = word.start;
     return parts.map((text) => {
@@ -48,6 +55,7 @@ export function loadLanguage(): Language {
     if (pos === 'PROPN' || pos === 'NUM' || pos === 'X') return pos === 'NUM' && !/\d/.test(lower) ? lower : written;
     if (lower === 'i') return 'I';
     if (lower === 'an') return 'a';
+    if (lower === 'later' || lower === 'latest') return 'late';
     if (pos === 'ADV' && (lower === 'better' || lower === 'best')) return 'well';
     if (pos === 'AUX') return lexicon.find(lower, 'VERB')?.lemma ?? lower;
     if (!OPEN_CLASSES.includes(pos)) return lower;

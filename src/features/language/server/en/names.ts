@@ -16,6 +16,9 @@ import {
 const OFFICES = wordSet('president minister senator judge chief justice secretary governor mayor professor emperor');
 const TITLES = new Set([...OFFICES, ...wordSet('mr mrs ms miss dr sir dame pope saint st')]);
 const MONTHS = wordSet('may march august');
+const GIVEN_NAMES = wordSet(
+  'bill mark rose grace hope jack rob pat sue ray frank chase grant drew rich art guy dawn joy',
+);
 const SAYING = wordSet('said says told');
 const PROPER_ADJECTIVE = /(?:an|sh|ese|ic|ch|i|ss|ek|ab|rn|ist)$/;
 const ORDINARY_SUFFIX = /(?:tion|ment|ity|ism|ness|ship|[ae]nce|ology|ary|ical|ional|ous|ive)s?$/;
@@ -28,6 +31,7 @@ function isProperAdjective(lexicon: Lexicon, { written, lower, before, after }: 
 /** Whether a capitalised word that the dictionary also has in lower case is that ordinary word here. */
 function isOrdinary(lexicon: Lexicon, place: Place, pos: Pos): boolean {
   const { written, lower, before, after } = place;
+  if (GIVEN_NAMES.has(lower) && isCapitalised(after)) return false;
   if (ORDINARY_SUFFIX.test(lower) || OFFICES.has(lower)) return true;
   const isPlural = pos === 'NOUN' && lexicon.find(lower, pos)?.lemma !== lower;
   const isAlsoName = lexicon.isHeadword(written);
@@ -46,15 +50,17 @@ function isOrdinary(lexicon: Lexicon, place: Place, pos: Pos): boolean {
   const endsRun = !isCapitalised(after);
   const mayBeSurname = endsRun && before?.pos === 'PROPN';
   const standsAlone = endsRun && first === place && after?.lower !== 'of';
-  return isFamiliar && !isAlsoName && !mayBeSurname && !standsAlone;
+  return !isAlsoName && !mayBeSurname && (isPlural || (isFamiliar && !standsAlone));
 }
 
 /** wink calls nearly every capitalised word a name, but a learner wants "Minister", "British" and "Bananas" explained. */
 export function nameOrWord(lexicon: Lexicon, place: Place): Pos {
   const { written, lower, after } = place;
   if (isProperAdjective(lexicon, place)) return 'ADJ';
+  if (/^\p{Lu}{2,}s$/u.test(written)) return 'NOUN';
   if (MONTHS.has(lower) || lower.length < 3 || (written === written.toUpperCase() && lower.length < 5)) return 'PROPN';
   const pos =
     likeliest(lexicon, place, isNominal(after) ? ['NOUN', 'ADJ'] : ['NOUN']) ?? likeliest(lexicon, place, OPEN_CLASSES);
-  return pos && (!isCapitalised(place) || isOrdinary(lexicon, place, pos)) ? pos : 'PROPN';
+  if (written === lower) return pos ?? (/^\p{sc=Latin}+$/u.test(lower) ? 'NOUN' : 'X');
+  return pos && isOrdinary(lexicon, place, pos) ? pos : 'PROPN';
 }

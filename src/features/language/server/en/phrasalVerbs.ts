@@ -15,6 +15,7 @@ const WITH_OBJECT = new Set(
   ),
 );
 const MOVEMENT = wordSet('walk run climb go come drive ride sail roll fly move fall jump swim march slide');
+const DIRECTIONS = wordSet('back away forward together');
 const OBJECT_PRONOUNS = wordSet(
   'it them him her me us you this that these those itself themselves himself herself everything something',
 );
@@ -36,8 +37,8 @@ export function linkPhrasalVerbs(sentence: string, tokens: Token[], isListed: (v
     if (gapAfter(at) === '-' || !(isIdiom || (PARTICLES.has(particle) && isListed(phrase)))) return false;
     if (verb === 'be' || (particle === 'out' && next === 'of' && verb !== 'run')) return false;
     if (particle === 'up' && next === 'to' && tokens[at + 2]?.pos === 'NUM') return false;
-    // "Moved back to Rome" is plain movement.
-    if (/^(?:back|away|forward)$/.test(particle) && /^(?:to|from|into|towards?)$/.test(next)) return false;
+    // "Walked away" and "sent it back to Rome" are plain movement.
+    if (DIRECTIONS.has(particle) && (MOVEMENT.has(verb) || /^(?:to|from|into|towards?)$/.test(next))) return false;
     const isAdjacent = at === verbAt + 1;
     if (!isAdjacent && (verb === 'have' || verb === 'do')) return false;
     if (!opensNounPhrase(at + 1))

@@ -30,6 +30,7 @@ const MEASURES = wordSet('much long early far late');
 const STRANDED = wordSet('over behind before outside inside around beyond below above');
 const TAKES_ADJECTIVE =
   /^(?:is|are|was|were|be|ha[vsd]|seem|remain|look|fe[el]|f[io]u?nd|g[eo]t|go|went|stay|ma[kd]|prove|sound|turn|gr[oe]w|ke[ep]|appear)/;
+const NUMBER = /^(?:\d[\d.,:-]*|[a-z]+ty-(?:one|two|three|four|five|six|seven|eight|nine))$/;
 const TAKES_GERUND = /^(?:start|beg[iau]n|stop|keep|kept|continue|avoid)/;
 
 const followsBe = (place: Place): boolean => {
@@ -65,7 +66,7 @@ function presentParticiple(lexicon: Lexicon, place: Place): Pos {
   if (opensObject(after) && !isArticle(before) && !isTagged(before, 'ADJ')) return 'VERB';
   if (pos === 'VERB') {
     const isThing = isArticle(before)
-      ? !isNominal(after) || asNoun > 0
+      ? !isNominal(after) || asNoun >= FAMILIAR_USES
       : isTagged(before, 'ADJ') || isTagged(after, 'AUX');
     return isThing && asNoun >= 0 ? 'NOUN' : pos;
   }
@@ -177,7 +178,7 @@ function openClass(lexicon: Lexicon, place: Place): Pos {
 
 function closedClass(place: Place): Pos | undefined {
   const { written, lower, before, after } = place;
-  if (/^\d[\d.,:-]*$/.test(lower)) return 'NUM';
+  if (NUMBER.test(lower)) return 'NUM';
   if (lower === 'there') return isTagged(after, 'AUX') || isOneOf(BE, after) || place.opensSentence ? 'PRON' : 'ADV';
   if (APPROXIMATING.has(lower) && after?.pos === 'NUM' && !/^(?:19|20)\d\d$/.test(after.lower)) return 'ADV';
   if (QUESTION_ADVERBS.has(lower) || (lower === 'no' && after?.lower === 'longer')) return 'ADV';
@@ -194,6 +195,8 @@ export function correctedTag(lexicon: Lexicon, place: Place): Pos {
   if (place.isPossessive && !isCapitalised(place)) return 'NOUN';
   const closed = closedClass(place);
   if (closed) return closed;
+  const isCommand = place.opensSentence && opensObject(place.after) && usesAs(lexicon, place, 'VERB') >= FAMILIAR_USES;
+  if (isCommand && isTagged(place, 'PROPN', 'NOUN', 'ADJ')) return 'VERB';
   if (place.pos === 'PROPN') return nameOrWord(lexicon, place);
   const isOpen = OPEN_CLASSES.includes(place.pos) || place.pos === 'X' || place.lower.includes('-');
   return isOpen ? openClass(lexicon, place) : place.pos;

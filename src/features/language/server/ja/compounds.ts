@@ -14,7 +14,10 @@ export interface Unit {
 }
 
 const LONGEST_COMPOUND = 4;
-const NOUN_PART = /^(?:名詞,(?!非自立|代名詞)|接頭詞)/;
+const NOUN_PART = /^(?:名詞,(?!非自立|代名詞)|接頭詞|動詞,自立.*連用形)/;
+/** These follow any verb, and keep their meaning. */
+const ASPECT_VERBS = /^(?:続ける|始める|はじめる|すぎる|過ぎる|終わる|終える|忘れる)$/;
+const NOUN_MARKER = /^[をがのやだ]$/;
 const AFFIX = /^(?:名詞,接尾|接頭詞)/;
 
 const isNumeral = (morpheme?: Morpheme): boolean => morpheme?.tag.startsWith('名詞,数') ?? false;
@@ -26,11 +29,14 @@ function compoundNoun(compounds: WordTable, ahead: readonly Morpheme[]): Unit | 
   for (const [at, part] of ahead.slice(0, LONGEST_COMPOUND).entries()) {
     if (!NOUN_PART.test(part.tag) || (at > 0 && part.start !== ahead[at - 1]?.end)) break;
     if (at === 0) continue;
+    // A verb's stem is part of a noun (止まり木, 聞き込み) only where it is not inflected.
+    const next = ahead[at + 1];
+    if (part.tag.startsWith('動詞') && !NOUN_MARKER.test(next?.text ?? '')) continue;
     const parts = ahead.slice(0, at + 1);
     const lemma = textOf(parts);
     const [reading, pos = '', common] = compounds.get(lemma)[0] ?? [];
-    const isBound = parts.some(({ tag, text }) => AFFIX.test(tag) || text.length === 1);
-    const startsVerb = !AFFIX.test(part.tag) && hasKanji(part.text) && makesVerb(part, ahead[at + 1]);
+    const isBound = parts.some(({ tag, text }) => AFFIX.test(tag) || tag.startsWith('動詞') || text.length === 1);
+    const startsVerb = !AFFIX.test(part.tag) && hasKanji(part.text) && makesVerb(part, next);
     if (parts.every(isNumeral)) {
       found = { length: parts.length, lemma, pos: 'NUM', reading: numberReading(parts) };
     } else if (/^(?:NOUN|ADJ|ADV)$/.test(pos) && !startsVerb && (isBound || common === '1' || !hasKanji(lemma))) {
@@ -73,8 +79,22 @@ function derivedWord(compounds: WordTable, [first, second]: readonly Morpheme[])
   const word = { length: 2, lemma: first.text + second.lemma, reading: `${first.reading}${second.reading}` };
   if (first.tag.startsWith('形容詞') && second.text === 'さ' && AFFIX.test(second.tag)) return { ...word, pos: 'NOUN' };
   if (!/^動詞,自立.*連用形/.test(first.tag) || !second.tag.startsWith('動詞')) return undefined;
+  if (ASPECT_VERBS.test(second.lemma)) return undefined;
   const [lemmaReading, pos] = compounds.get(word.lemma)[0] ?? [];
   return pos === 'VERB' ? { ...word, pos, lemmaReading } : undefined;
+}
+
+/** 終わり in 終わりを迎える is the noun. */
+function verbalNoun(compounds: WordTable, [first, second]: readonly Morpheme[]): Unit | undefined {
+  if (
+    !first ||
+    !/^動詞,自立.*連用形/.test(first.tag) ||
+    !NOUN_MARKER.test(second?.text ?? '') ||
+    second?.tag.includes('特殊・タ')
+  )
+    return undefined;
+  const [, pos] = compounds.get(first.text)[0] ?? [];
+  return pos === 'NOUN' ? { length: 1, lemma: first.text, pos, reading: first.reading } : undefined;
 }
 
 /** The dictionary word that starts at `at`, if IPADIC has taken one apart there. */
@@ -82,5 +102,10 @@ export function compoundAt(compounds: WordTable, morphemes: readonly Morpheme[],
   const ahead = morphemes.slice(at, at + LONGEST_COMPOUND + 1);
   // In 50万人 the 万 belongs to the number.
   if (isNumeral(morphemes[at - 1]) && isNumeral(ahead[0]) && !isNumeral(ahead[1])) return undefined;
-  return compoundNoun(compounds, ahead) ?? adverb(compounds, ahead) ?? derivedWord(compounds, ahead);
+  return (
+    compoundNoun(compounds, ahead) ??
+    adverb(compounds, ahead) ??
+    derivedWord(compounds, ahead) ??
+    verbalNoun(compounds, ahead)
+  );
 }

@@ -1,7 +1,7 @@
 import type { Morpheme } from './morphemes';
 
 const INFLECTS = /^(?:動詞|形容詞|助動詞)/;
-const CONNECTIVES = new Set(['て', 'で', 'ば', 'たり', 'だり', 'ちゃ', 'ながら']);
+const CONNECTIVES = new Set(['て', 'で', 'ば']);
 /** These follow a finished verb as words of their own. */
 const SEPARATE_AUXILIARIES = new Set(['だ', 'です', 'らしい', 'べし', 'ある', 'なり']);
 
@@ -10,7 +10,7 @@ export function continuesInflection(last: Morpheme, next: Morpheme): boolean {
   if (!INFLECTS.test(last.tag)) return false;
   if (next.tag.startsWith('助動詞') && (next.tag.includes('特殊・タ') || next.text === 'う')) return true;
   if (last.lemma === 'だ') return false;
-  if (/^助詞,(?:接続|並立)/.test(next.tag)) return CONNECTIVES.has(next.text) && !last.tag.includes('基本形');
+  if (next.tag.startsWith('助詞,接続')) return CONNECTIVES.has(next.text) && !last.tag.includes('基本形');
   if (next.tag.startsWith('助動詞')) return !SEPARATE_AUXILIARIES.has(next.lemma) || last.text + next.text === 'んでし';
   return next.tag.startsWith('動詞,接尾');
 }

@@ -31,6 +31,7 @@ test.each([
   ['二人が日本に来た。', '二人', 'ふたり'],
   ['二人が日本に来た。', '日本', 'にほん'],
   ['20 年かかった。', '年', 'ねん'],
+  ['夏の終わりを待つ。', '終わり', 'おわり'],
   ['研究者が話す。', '研究者', 'けんきゅうしゃ'],
 ])('%s: %s is read %s', async (text, word, reading) => {
   expect(await tap('ja', text, word)).toMatchObject({ reading });

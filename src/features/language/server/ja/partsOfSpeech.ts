@@ -19,11 +19,13 @@ const POS_BY_TAG: [RegExp, Pos][] = [
   [/^感動詞|^フィラー/, 'INTJ'],
 ];
 const FOLLOWS_NOUN = /^(?:助詞|助動詞|名詞,(?:接尾|数|副詞可能)|記号,(?!読点))/;
+const LONGEST_NAME = 8;
 const DEMONSTRATIVE = /^[こそあどわ我]/;
 
 /** JMdict has 警視庁 and スマホ, but not the foreign names that are written in katakana. */
 function nameOrNoun(compounds: WordTable, { text, tag, reading }: Morpheme): Pos | undefined {
-  if (reading === undefined && /^[ァ-ヶ][ァ-ヶー]/.test(text)) return compounds.has(text) ? 'NOUN' : 'PROPN';
+  if (reading === undefined && /^[ァ-ヶ][ァ-ヶー]/.test(text))
+    return compounds.has(text) || text.length > LONGEST_NAME ? 'NOUN' : 'PROPN';
   if (!/^名詞,固有名詞,(?:組織|一般)/.test(tag)) return undefined;
   const [, , common] = compounds.get(text)[0] ?? [];
   return common === '1' || /^\p{Ll}+$/u.test(text) ? 'NOUN' : undefined;
@@ -32,9 +34,11 @@ function nameOrNoun(compounds: WordTable, { text, tag, reading }: Morpheme): Pos
 /** IPADIC's tags say what a word can be; the next morpheme says what it is here. */
 export function posOf(compounds: WordTable, morpheme: Morpheme, next: Morpheme | undefined): Pos {
   const { tag, text } = morpheme;
-  if (tag.startsWith('名詞,形容動詞語幹') && /^[をがの]$/.test(next?.text ?? '')) return 'NOUN';
+  if (tag.startsWith('名詞,形容動詞語幹') && /^[をがのはも]$/.test(next?.text ?? '')) return 'NOUN';
   if (tag.startsWith('名詞,副詞可能') && next && !FOLLOWS_NOUN.test(next.tag)) return 'ADV';
   if (tag.startsWith('名詞,サ変接続') && /^(?:できる|出来る|いたす|致す)$/.test(next?.lemma ?? '')) return 'VERB';
+  if (text === '一方' || (text === 'つ' && tag.startsWith('助動詞'))) return 'NOUN';
+  if (morpheme.lemma === 'よる') return 'VERB';
   if (tag.startsWith('連体詞') && !DEMONSTRATIVE.test(text)) return 'ADJ';
   if (/^(?:また|なお|さらに)$/.test(text) && morpheme.start > 0) return 'ADV';
   return nameOrNoun(compounds, morpheme) ?? POS_BY_TAG.find(([pattern]) => pattern.test(tag))?.[1] ?? 'X';
