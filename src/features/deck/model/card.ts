@@ -7,7 +7,7 @@ import { HEADLINE, posSchema, spanSchema } from '../../../shared/model/tokens';
 import { wordKey } from '../../../shared/model/wordKey';
 import { scheduleSchema } from './cardSchedule';
 
-export const MAX_WORD_LENGTH = 200;
+const MAX_WORD_LENGTH = 200;
 export const MAX_DEFINITION_LENGTH = 2000;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_SENTENCE_LENGTH = 4000;

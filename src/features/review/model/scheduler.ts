@@ -1,9 +1,9 @@
-import { DAY_MS, localDay, MINUTE_MS, nextLocalMidnightMs, toIsoTime } from '../../../shared/model/time';
+import { DAY_MS, localDay, MINUTE_MS, toIsoTime } from '../../../shared/model/time';
 import type { CardStatus, Schedule } from '../../deck/model/cardSchedule';
 import type { Rating } from './reviewLog';
 
 export const MAX_INTERVAL_DAYS = 3650;
-export const MIN_EASE = 1.3;
+const MIN_EASE = 1.3;
 const RELEARN_DAYS = (10 * MINUTE_MS) / DAY_MS;
 const FIRST_PASSES_DAYS = [1, 6];
 const MASTERED_DAYS = 21;
@@ -42,10 +42,4 @@ export function rated(schedule: Schedule, rating: Rating, nowMs: number, day: st
     lapses: schedule.lapses + (lapsed ? 1 : 0),
     introducedOn: schedule.introducedOn ?? day,
   };
-}
-
-/** A card that waits a day or more is due for the whole local day of its `dueAt`. A new card waits for nothing. */
-export function isDue({ status, dueAt }: Pick<Schedule, 'status' | 'dueAt'>, nowMs: number): boolean {
-  if (status === 'new') return true;
-  return status === 'learning' ? Date.parse(dueAt) <= nowMs : Date.parse(dueAt) < nextLocalMidnightMs(nowMs);
 }

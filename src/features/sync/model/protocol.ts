@@ -31,7 +31,6 @@ export type SentReviewLog = z.infer<typeof sentReviewLogSchema>;
 export const sentReadEventSchema = readEventSchema
   .omit({ userId: true })
   .partial({ id: true, storyId: true, day: true });
-export type SentReadEvent = z.infer<typeof sentReadEventSchema>;
 
 /** Lets anything through, as each row is judged alone later, and documents what will be accepted. */
 function judgedAlone(schema: z.ZodType): z.ZodUnknown {
