@@ -98,10 +98,13 @@ function isNameAndNoun(word: string, options: Sense[]): boolean {
 /** jieba's dictionary is full of phrases. Of what CC-CEDICT lacks, only names and two-character compounds are words. */
 function isWord(word: string, tag: string): boolean {
   if (senses.has(word) || !HAN_WORD.test(word)) return false;
+  if (/^(?:[最更较].|很[久快少])$/.test(word))
+    return /^a/.test(jieba.get(word.charAt(1))?.tag ?? '') || word === '很快';
   if (word.length === 2) return ![...word].some((character) => STANDS_ALONE.has(character)) && !/^[mqr]/.test(tag);
   return (
     /^n[rs]/.test(tag) &&
-    (isTransliteration(word) || (tag === 'nr' && looksLikeName(word) && (zipfs.get(word) ?? 0) > 2))
+    (isTransliteration(word) ||
+      (tag === 'nr' && looksLikeName(word) && !senses.has(word.slice(1)) && (zipfs.get(word) ?? 0) > 2))
   );
 }
 

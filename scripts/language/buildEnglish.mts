@@ -40,7 +40,9 @@ for (const [file, pos] of Object.entries({ noun: 'NOUN', verb: 'VERB', adjective
   const irregular: Record<string, string> = createRequire(import.meta.url)(`${exceptions}/wn-${file}-exceptions.js`);
   for (const [form, lemma] of Object.entries(irregular)) {
     const entry = rows.get(`${lemma} ${pos}`);
-    if (entry && form !== lemma && /^[a-z-]+$/.test(form))
+    // "enrolled" is left to the regular rule, which gives the commoner "enroll".
+    const isRegular = rows.has(`${lemma}l ${pos}`) && form.startsWith(`${lemma}l`);
+    if (entry && !isRegular && form !== lemma && /^[a-z-]+$/.test(form))
       rows.set(`${form} ${pos} form`, [form, pos, entry[2], lemma]);
   }
 }

@@ -38,7 +38,7 @@ function readJmdict(): Map<string, Headword> {
   return new Map(headwords.map((headword) => [headword.word, headword]));
 }
 
-writeLicence('ipadic', `${linesOf('COPYING').join('\n')}\n`);
+writeLicence('ipadic', `${linesOf('COPYING').join('\n').replaceAll('\uFFFD', '').trim()}\n`);
 
 const jmdict = readJmdict();
 const entries = readdirSync(ipadic)

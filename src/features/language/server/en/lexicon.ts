@@ -81,7 +81,8 @@ export function loadLexicon(): Lexicon {
 
 /** The dictionary form of a word that WordNet lacks: its commonest stem, or else the regular one. */
 export function guessLemma(form: string, pos: Pos, frequency: Frequency): string {
-  if ((pos !== 'VERB' && pos !== 'NOUN') || OWN_LEMMAS.has(form) || /(?:ss|us|is|ics)$|^..s$/.test(form)) return form;
+  if ((pos !== 'VERB' && pos !== 'NOUN') || OWN_LEMMAS.has(form) || /(?:ss|us|is|ics|\ds)$|^..s$/.test(form))
+    return form;
   const stems = (INFLECTIONS[pos] ?? []).map(([ending, replacement]) => form.replace(ending, replacement));
   const [commonest] = stems
     .filter((stem) => stem !== form && stem.length > 2 && frequency(stem) > 0)

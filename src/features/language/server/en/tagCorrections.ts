@@ -71,8 +71,13 @@ function presentParticiple(lexicon: Lexicon, place: Place): Pos {
     return isThing && asNoun >= 0 ? 'NOUN' : pos;
   }
   if (pos === 'NOUN' && followsBe(place)) return 'VERB';
-  const followsPreposition = isTagged(before, 'ADP', 'SCONJ') && after !== undefined && asNoun < FAMILIAR_USES;
-  return pos === 'NOUN' && (followsPreposition || TAKES_GERUND.test(before?.lower ?? '')) ? 'VERB' : pos;
+  // "The remaining land" is still the verb; "an interesting land" is not.
+  const isSeldomAdjective = usesAs(lexicon, place, 'VERB') > 4 * (usesAs(lexicon, place, 'ADJ') + 1);
+  if (pos === 'ADJ' && isSeldomAdjective && isNominal(after) && !isTagged(before, 'ADV')) return 'VERB';
+  const isGoverned = isTagged(before, 'VERB') || (isTagged(before, 'ADP', 'SCONJ') && after !== undefined);
+  return pos === 'NOUN' && ((isGoverned && asNoun < FAMILIAR_USES) || TAKES_GERUND.test(before?.lower ?? ''))
+    ? 'VERB'
+    : pos;
 }
 
 function pastParticiple(lexicon: Lexicon, place: Place): Pos {

@@ -11,7 +11,7 @@ export interface ChineseWord extends Word {
 
 const FIXED_WORDS: [Pos, string][] = [
   ['PART', '的 地 得 之 所 吗 呢 吧 啊 呀 嘛 们'],
-  ['AUX', '了 着 过 被 会 能 可以 可 能够 要 应 应该 应当 必须 可能 愿意 不能 不会 不可 须 得以 不得 未能 想要'],
+  ['AUX', '了 着 过 被 会 能 可以 可 能够 要 应 应该 应当 必须 可能 愿意 不能 不会 不可 须 得以 不得 未能 想要 将会'],
   [
     'PRON',
     '我 你 您 他 她 它 我们 你们 他们 她们 它们 咱们 自己 其 此 谁 什么 这 那 这里 那里 哪里 这样 那样 大家 彼此',
@@ -25,13 +25,13 @@ const FIXED_WORDS: [Pos, string][] = [
   ['ADP', '于 从 对 把 向 对于 关于 由于 因为 因 为了 除了 自 据 按照 随着 往 比'],
   [
     'VERB',
-    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 前往 而言 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
+    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 前往 指 而言 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
   ],
   [
     'ADV',
-    '则 却 并 不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇',
+    '则 却 并 不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇 将近',
   ],
-  ['ADJ', '一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 众多 相关 相同 相似'],
+  ['ADJ', '一样 少数 一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 众多 相关 相同 相似'],
   [
     'NOUN',
     '等 中 上 下 里 内 外 前 后 时 年 月 日 号 岁 其中 目前 现在 当时 今天 现 之后 之前 以后 以前 之间 同时 此时 本地 当地 一切',
@@ -86,6 +86,7 @@ const likeliest = (scores: Scores): Pos => OPEN[scores.indexOf(Math.max(...score
 
 function fixedPos({ text, entry }: ChineseWord): Pos | undefined {
   if (/^\d/.test(text) || NUMERAL.test(text)) return 'NUM';
+  if (/^[最更较很].$/.test(text) && entry?.glosses === '') return 'ADJ';
   if (!entry) return /^\p{Ll}/u.test(text) ? 'X' : /^\p{sc=Han}/u.test(text) && !looksLikeName(text) ? 'NOUN' : 'PROPN';
   if (entry.glosses === 'N' && /^(?:n|f|s|t)$/.test(entry.tag) && !isTransliteration(text) && text.length > 1)
     return 'NOUN';

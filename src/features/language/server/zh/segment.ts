@@ -6,7 +6,7 @@ import { isTransliteration, NUMERAL, STANDS_ALONE } from './characters';
 import type { Lexicon } from './lexicon';
 
 const LONGEST_NAME = 9;
-const CLASSIFIER_AND_NOUN = /^(?:[个种只条张名位家本间](?![月子])\p{sc=Han}|[万千余多][人年名元])$/u;
+const CLASSIFIER_AND_NOUN = /^(?:[个种只条张名位家本间](?![月子])\p{sc=Han}|[万千余多][人年名元米])$/u;
 
 export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] {
   const jieba = Jieba.withDict(readLanguageAsset('zh-segments.txt'));
