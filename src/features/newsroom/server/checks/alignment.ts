@@ -1,7 +1,7 @@
 import type { Lang } from '../../../../shared/model/languages';
 import type { Fault } from './fault';
 import { englishLetters } from './length';
-import { soundOf } from './names/sound';
+import { consonantsOf } from './names/sound';
 import { mentionsIn } from './numbers/checkNumbers';
 import type { Draft, Part, Passage } from './passage';
 
@@ -10,28 +10,11 @@ const ANCHOR_CONSONANTS = 4;
 const LENGTH_VARIANCE = 2.5;
 const ANCHOR_WEIGHT = 3;
 /** How much better another order must fit before the given one is called wrong. */
-const SWAP_MARGIN = 6;
-const MERGED_VOICES: Record<string, string> = {
-  b: 'p',
-  d: 't',
-  g: 'k',
-  r: 'l',
-  m: 'n',
-  j: 's',
-  x: 's',
-  c: 's',
-  q: 'k',
-  f: 'p',
-  v: 'p',
-};
+const SWAP_MARGIN = 4;
 
 /** What survives translation: length, numbers, and the consonants of names and borrowed words. */
 function outline({ text, words }: Part, lang: Lang) {
-  const sounds = words.map(({ surface }) =>
-    soundOf(surface)
-      .replace(/[aeiouhwy]/g, '')
-      .replace(/./g, (letter) => MERGED_VOICES[letter] ?? letter),
-  );
+  const sounds = words.map(({ surface }) => consonantsOf(surface));
   const anchors = new Set([
     ...sounds.filter((sound) => sound.length >= ANCHOR_CONSONANTS).map((sound) => sound.slice(0, ANCHOR_CONSONANTS)),
     ...mentionsIn(text, lang).flatMap(({ readings, isStated }) =>

@@ -6,15 +6,16 @@ import { isCapitalised, type Part, type Reader, type Word } from '../passage';
 import { OWN_LETTER, writesLatin } from '../script';
 import { isRunTogether } from '../runTogether';
 import { nameOdds, type CaselessLang } from './nameSpelling';
+import { soundsLikeWellKnownName } from './wellKnownNames';
 
 /** The characters that Chinese keeps for the sounds of foreign names. */
-const SOUND_CHARACTERS =
-  /^[阿埃艾爱安昂奥澳巴芭拜班邦保堡鲍贝本比彼毕宾波玻伯博勃卜布查察茨达戴黛丹道德登邓迪蒂丁东杜顿多厄恩尔耳法凡范菲斐费芬丰冯佛夫弗福辅傅盖甘冈戈哥格葛贡古圭哈海罕汉豪赫黑亨洪侯胡华怀惠霍基吉加贾杰捷金津京卡喀凯坎康考柯科克肯库夸奎昆拉腊莱赖兰朗劳勒雷蕾黎里理利丽莉廉列林琳隆卢鲁路露伦罗洛吕马玛迈麦曼芒梅门蒙孟米密敏明摩莫墨默姆穆拿那纳娜奈南内尼妮涅宁纽努诺欧帕派潘庞培佩彭蓬皮珀普奇齐恰乔切钦琼丘冉热茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史士舒朔斯丝松苏索塔泰坦汤唐陶特腾提汀廷通图土托脱瓦万旺威韦维薇魏温文翁沃乌伍西希悉锡夏肖歇谢辛欣休逊雅亚延扬耶叶伊依易因尤约泽扎詹芝兹佐卓]+$/;
+export const SOUND_CHARACTER_RUN =
+  /[阿埃艾爱安昂奥澳巴芭拜班邦保堡鲍贝本比彼毕宾波玻伯博勃卜布查察茨达戴黛丹道德登邓迪蒂丁东杜顿多厄恩尔耳法凡范菲斐费芬丰冯佛夫弗福辅傅盖甘冈戈哥格葛贡古圭哈海罕汉豪赫黑亨洪侯胡华怀惠霍基吉加贾杰捷金津京卡喀凯坎康考柯科克肯库夸奎昆拉腊莱赖兰朗劳勒雷蕾黎里理利丽莉廉列林琳隆卢鲁路露伦罗洛吕马玛迈麦曼芒梅门蒙孟米密敏明摩莫墨默姆穆拿那纳娜奈南内尼妮涅宁纽努诺欧帕派潘庞培佩彭蓬皮珀普奇齐恰乔切钦琼丘冉热茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史士舒朔斯丝松苏索塔泰坦汤唐陶特腾提汀廷通图土托脱瓦万旺威韦维薇魏温文翁沃乌伍西希悉锡夏肖歇谢辛欣休逊雅亚延扬耶叶伊依易因尤约泽扎詹芝兹佐卓]+/g;
 /** Names made of ordinary words end in the kind of thing that they name: a party, a sea, a ministry. */
 const DESCRIPTIVE_NAME =
-  /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语镑超米]$/;
+  /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语镑超米华]$/;
 /** The log odds that a Hindi or Arabic word's spelling must give, by what else speaks for a name. */
-const LEAST_ODDS = { surname: -2.8, listed: -2.2, tagged: -0.8, untagged: 0.5 };
+const LEAST_ODDS = { wellKnown: -4, surname: -2.8, listed: -2.2, tagged: -0.8, untagged: 0.5 };
 const SLAVIC_ENDING = /スキー$/;
 const NATIVE_ENDING = /(?<=.{4})(?:ان|ون|ين|و|ًا|ों|े|ी)$/u;
 const KATAKANA = /^[\p{scx=Katakana}]+$/u;
@@ -37,7 +38,7 @@ const NEIGHBOURS: Partial<Record<Lang, Lang[]>> = {
 
 export const isAcronym = ({ surface }: Word): boolean => ACRONYM.test(surface);
 
-export const spellsSounds = ({ surface }: Word): boolean => SOUND_CHARACTERS.test(surface);
+export const spellsSounds = ({ surface }: Word): boolean => surface.match(SOUND_CHARACTER_RUN)?.[0] === surface;
 
 /** Loosely: whether the word could be a name, by its form or its tag. */
 export const mayBeName = (word: Word, lang: Lang): boolean =>
@@ -91,6 +92,7 @@ function isCaselessName(word: Word, { words }: Part, reader: Reader & { lang: Ca
   const { lang, analyser } = reader;
   if (pos === 'VERB' || isRunTogether(surface, lang)) return false;
   const odds = nameOdds(surface, lang);
+  if (odds > LEAST_ODDS.wellKnown && soundsLikeWellKnownName(surface, lang)) return true;
   if (pos !== 'PROPN') return odds > LEAST_ODDS.untagged;
   if (analyser.knows(surface, word) && !isOrdinaryWord(surface, reader)) return odds > LEAST_ODDS.listed;
   // The word list lacks some duals and plurals of words that it has.
@@ -118,7 +120,7 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
   if (lang === 'hi' || lang === 'ar') return isCaselessName(word, part, { lang, analyser });
   if (KATAKANA.test(surface)) return isKnown ? pos === 'PROPN' : !isLoanwords(surface);
   const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
-  if (lang === 'zh' && SOUND_CHARACTERS.test(surface)) return pos === 'PROPN' || !isKnown || isBesideDot;
+  if (lang === 'zh' && spellsSounds(word)) return pos === 'PROPN' || !isKnown || isBesideDot;
   return pos === 'PROPN' && (isKnown || surface.length <= 3) && !(isTranslation && DESCRIPTIVE_NAME.test(surface));
 }
 

@@ -1,8 +1,9 @@
+import anyAscii from 'any-ascii';
 import { writesSpaces, type Lang } from '../../../../../shared/model/languages';
 import { foldWord } from '../numbers/numberWords';
 import { runsOf, type Draft, type Part, type Passage, type Word } from '../passage';
 import { writesLatin } from '../script';
-import { isAcronym, mayBeName } from './findNames';
+import { isAcronym, mayBeName, SOUND_CHARACTER_RUN } from './findNames';
 import { placesIn, placesRelatedTo } from './places';
 import { soundOf, soundRuler } from './sound';
 
@@ -22,8 +23,12 @@ const SHORTEST_PIECE = 7;
  * the source, any of its names, any word or a name in the same paragraph, or one there that nothing else in the text stands for.
  */
 const REACH = { word: 0.12, name: 0.22, borrowed: 0.27, nearby: 0.34, spare: 0.55 };
-/** Between two spellings in one script a name moves less. */
+/** Between two spellings in one script a name moves less, and on its way back from Chinese syllables more. */
 const SAME_SCRIPT_SHARE = 0.7;
+const FROM_CHINESE_SHARE = 1.1;
+
+const SMALL_WORDS = ['ADP', 'ADV', 'AUX', 'CCONJ', 'DET', 'PRON', 'SCONJ'];
+const ARABIC_PREFIX = /^(?:و?[بل]|و)(?=...)/;
 
 const bare = (surface: string) => surface.replace(/['’]s$/, '');
 const spellingOf = (word: string) => foldWord(bare(word)).replace(/[^\p{L}\p{M}]/gu, '');
@@ -39,7 +44,7 @@ function spokenInitials(surface: string): string[] {
 }
 
 const soundsOf = ({ surface, lemma, reading }: Word, lang: Lang): string[] =>
-  [...new Set([bare(surface), lemma, (lang === 'ja' && reading) || surface])].map(soundOf);
+  [...new Set([bare(surface), lemma, (lang === 'ja' && reading) || surface.replace(ARABIC_PREFIX, '')])].map(soundOf);
 
 /** One language's word is another's two: Las Vegas, ラスベガス. */
 function joinedSounds(run: readonly Word[], lang: Lang): string[] {
@@ -57,11 +62,25 @@ function joinedSounds(run: readonly Word[], lang: Lang): string[] {
   ].filter(Boolean);
 }
 
-const nameRuns = ({ words }: Part, lang: Lang) => runsOf(words, (word) => mayBeName(word, lang));
-const nameSounds = (part: Part, lang: Lang) => nameRuns(part, lang).flatMap((run) => joinedSounds(run, lang));
+const nameRuns = ({ words }: Part, lang: Lang) =>
+  runsOf(words, (word) => mayBeName(word, lang) && !(word.opens && SMALL_WORDS.includes(word.pos)));
 
-function indexOf({ parts, words, lang }: Passage) {
+/** Segmenters cut unfamiliar Chinese names anywhere, so every few characters that could spell one are taken. */
+const syllableSounds = (text: string): string[] =>
+  (text.match(SOUND_CHARACTER_RUN) ?? []).flatMap((run) =>
+    [...run].flatMap((_, at) =>
+      [2, 3, 4, 5].flatMap((size) => (at + size <= run.length ? soundOf(run.slice(at, at + size)) : [])),
+    ),
+  );
+
+const nameSounds = (part: Part, lang: Lang) => [
+  ...nameRuns(part, lang).flatMap((run) => joinedSounds(run, lang)),
+  ...(lang === 'zh' ? syllableSounds(part.text) : []),
+];
+
+function indexOf({ parts, words, lang, text }: Passage) {
   return {
+    pinyin: writesSpaces(lang) ? '' : anyAscii(text).toLowerCase(),
     names: [...new Set(parts.flatMap((part) => nameSounds(part, lang)))],
     spellings: new Set(words.flatMap(({ surface, lemma }) => [surface, lemma, ...surface.split('-')].map(spellingOf))),
     sounds: [...new Set(words.flatMap((word) => soundsOf(word, lang)))],
@@ -121,7 +140,9 @@ function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): Gi
   function holds(word: Word): boolean {
     const spellings = [word.surface, word.lemma].map(spellingOf);
     return (
-      spellings.some((spelling) => index.spellings.has(spelling)) ||
+      spellings.some(
+        (spelling) => index.spellings.has(spelling) || (spelling.length > 4 && index.pinyin.includes(spelling)),
+      ) ||
       (!writesSpaces(reference.lang) && reference.text.includes(word.surface)) ||
       (isAcronym(word) && index.initials.some((initials) => initials.includes(spellings[0] ?? ''))) ||
       isNear(soundsOf(word, text.lang), index.sounds, REACH.word)
@@ -131,13 +152,20 @@ function namesGivenBy(reference: Passage, text: Passage, isAligned: boolean): Gi
   function soundsLike(word: Word, part: Part): boolean {
     const isSameScript =
       reference.lang === text.lang || (writesLatin(reference.lang) && /^\p{sc=Latin}/u.test(word.surface));
-    const share = isSameScript ? SAME_SCRIPT_SHARE : 1;
-    const own = soundsOf(word, text.lang);
+    const share = isSameScript ? SAME_SCRIPT_SHARE : reference.lang === 'zh' ? FROM_CHINESE_SHARE : 1;
+    const isSyllabic = text.lang === 'zh' && !isSameScript;
+    const own = [...soundsOf(word, text.lang), ...(isSameScript ? [] : spokenInitials(bare(word.surface)).slice(0, 1))];
     const sounds = [...own, ...withNeighbours(word, part, text.lang)];
     // A piece of a longer name, or a name with an ending: Bolivian.
     const overlaps = (name: string) =>
       own.some((sound) => Math.min(sound.length, name.length) >= 5 && (name.includes(sound) || sound.startsWith(name)));
-    if (isNear(sounds, index.names, REACH.name * share) || index.names.some(overlaps)) return true;
+    const nameReach = isSyllabic ? REACH.borrowed : REACH.name * share;
+    if (
+      isNear(own, index.names, nameReach) ||
+      isNear(sounds, index.names, REACH.name * share) ||
+      index.names.some(overlaps)
+    )
+      return true;
     const counterpart = isAligned ? reference.parts[text.parts.indexOf(part)] : undefined;
     if (!counterpart) return false;
     const nearby = nameSounds(counterpart, reference.lang);

@@ -9,7 +9,7 @@ type Respelling = [RegExp, string];
 const BY_SCRIPT: [RegExp, Respelling[]][] = [
   [/\p{sc=Latin}/u, [
     [/ph/g, 'f'], [/(?<=[aeiou])gh/g, ''], [/([tgkwr])h/g, '$1'], [/x/g, 'ks'], [/t?s?ch(?=[lr])|c?qu?|ck/g, 'k'], [/sc?h/g, 'X'], [/t?ch/g, 'Q'],
-    [/c(?=[eiy])|t?z|ts/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng\b/g, 'n'],
+    [/c(?=[eiy])|t?z|ts/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng(?![aeiou])/g, 'n'],
   ]],
   [/\p{sc=Han}/u, [[/ng/g, 'n'], [/ch|q/g, 'C'], [/zh/g, 'j'], [/sh|x/g, 'X'], [/[cz]/g, 's'], [/y/g, 'i']]],
   [/[\p{sc=Katakana}\p{sc=Hiragana}]/u, [[/sh(?:iy)?/g, 'X'], [/ch(?:iy)?/g, 'C'], [/jiy/g, 'j'], [/ts|z/g, 's'], [/i?y/g, 'i']]],
@@ -30,6 +30,15 @@ const sounds = new LRUCache<string, string>({ max: 20_000, memoMethod: respell }
 
 /** Roughly how a word sounds, in a few Latin letters, whatever its script. */
 export const soundOf = (word: string): string => sounds.get(word) ?? sounds.memo(word);
+
+// prettier-ignore
+const MERGED_CONSONANTS: Record<string, string> = { b: 'p', f: 'p', v: 'p', d: 't', g: 'k', q: 's', j: 's', x: 's', c: 's', r: 'l', y: 'l', m: 'n' };
+
+/** The little of a word's sound that any script keeps. */
+export const consonantsOf = (word: string): string =>
+  soundOf(word)
+    .replace(/[aeiouhw]/g, '')
+    .replace(/./g, (letter) => MERGED_CONSONANTS[letter] ?? letter);
 
 const VOWELS = 'aeiou';
 const VOWEL_COST = 0.25;

@@ -38,7 +38,7 @@ function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): RegExp
     en: `${word.replace(/^sep$/, 'sept?')}s?`,
     de: `${word}(?:s|abend|morgen|nacht|(?:vor|nach)?mittag)?`,
     pt: word.replace('-feira', 's?(?:-feiras?)?'),
-    ru: `${word.replace(/[ьйае]$/, '')}(?:[ьйаяеуюыи]|[оеа]м|ой)?`,
+    ru: `${word.replace(/[ьйае]$/, '')}(?:[ьйаяеуюыи]|[оеа]м|ой|(?:ь|й|ов)ск\\p{L}+)?`,
     zh: word.replace('星期', '(?:星期|周|礼拜)').replace('日', '[日天]'),
     ja: word.replace(/日$/, ''),
     ar: `[وبل]?${word}`,

@@ -70,6 +70,7 @@ function unsupported(part: Part, lang: Lang, given: Set<number>, months: Set<num
       (value === 0 && /00$/.test(text)) ||
       (value === 1 && !writesSpaces(lang)) ||
       (mayBeMonth && months.has(value)) ||
+      (/\d{4}[-–/]$/.test(before) && (given.has(1900 + value) || given.has(2000 + value))) ||
       (value % 10 === 0 && value > 1900 && given.has(value - 1900)) ||
       (isRough && [...given].some((exact) => isRounded(value, exact)));
     return isStated && !readings.some((values) => values.every(isGiven));

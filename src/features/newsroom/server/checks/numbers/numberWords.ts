@@ -48,8 +48,8 @@ function stem(word: string, lang: Lang): string {
   const bare =
     lang === 'ar'
       ? folded
-          .replace(/^ال(?!ف)(?=...)/, '')
-          .replace(/ين$/, 'ون')
+          .replace(/^ال(?!ف)(?=..)/, '')
+          .replace(/ين(?:ي?ات)?$/, 'ون')
           .replace('مائ', 'مئ')
       : folded;
   return bare.replace(ENDINGS[lang] ?? /$^/, '');

@@ -105,10 +105,11 @@ function continues(previous: Term, term: Term, text: string, lang: Lang): boolea
   if (term.role === 'scale') return gap === '' && (previous.role !== 'hint' || !Number.isInteger(previous.value));
   if (
     previous.readings ||
-    (previous.role === 'hint' && lang !== 'ar') ||
+    (previous.role === 'hint' && !(lang === 'ar' && previous.value < 10)) ||
     (gap !== '' && gap !== NUMBER_FORMS[lang].and)
   )
     return false;
+  if (previous.role === 'scale' && term.role === 'hint') return false;
   // Arabic says the units first.
   return (
     (previous.value >= 20 && term.value < previous.value) ||
