@@ -1,4 +1,5 @@
 @import '@fontsource-variable/source-serif-4/wght.css';
+@import './reader.css';
 
 @font-face {
   font-family: Ionicons;

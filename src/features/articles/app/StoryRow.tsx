@@ -11,6 +11,7 @@ import { useProfile } from '../../account/app/profileState';
 import { versionNearest } from '../model/edition';
 import type { Story } from '../model/story';
 import { LevelBadge, ReadMark, StoryKicker } from './StoryFacts';
+import { StoryPicture } from './StoryPicture';
 import { storyQueries } from './storyQueries';
 
 interface StoryRowProps {
@@ -41,6 +42,7 @@ export const StoryRow = memo(function StoryRow({ story, place }: StoryRowProps):
       onPress={open}
       style={[styles.row, directionStyle(studyLang), isLead && styles.lead]}
     >
+      {isLead && <StoryPicture id={story.id} category={story.category} />}
       <StoryKicker story={story} minutes={summary.readingMinutes} />
       <AppText
         lang={studyLang}

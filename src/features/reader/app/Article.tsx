@@ -1,9 +1,6 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../shared/app/components/AppText';
-import { useI18n } from '../../../shared/app/i18n/i18n';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { readerMessages } from '../../../shared/app/i18n/messages/reader';
-import { themedStyles } from '../../../shared/app/theme/theme';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import { useReducedMotion } from '../../../shared/app/theme/useReducedMotion';
 import { writesSpaces } from '../../../shared/model/languages';
@@ -19,6 +16,7 @@ import { WordPicker } from '../../words/app/WordPicker';
 import { WordSheet } from '../../words/app/WordSheet';
 import type { WordUse } from '../../words/model/wordUses';
 import { ArticleText } from './ArticleText';
+import { Notice, TapHint } from './Notice';
 import { ReaderBar } from './ReaderBar';
 import { useMarkRead } from './useMarkRead';
 import { useWordPanel } from './useWordPanel';
@@ -45,8 +43,6 @@ function useFollowing(version: Version, spoken: SentencePlace | null, viewport: 
 
 /** A version to read, hear and look words up in. */
 export function Article({ story, version, saved, viewport, firstParagraph }: ArticleProps): ReactElement {
-  const styles = useStyles();
-  const { t } = useI18n();
   const { height } = useWindowDimensions();
   const { nativeLang, showReadings } = useProfile();
   const changeProfile = useChangeProfile();
@@ -95,13 +91,7 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
         scrollEventThrottle={100}
         onContentSizeChange={viewport.restorePlace}
       >
-        <Pressable
-          ref={viewport.contentRef}
-          accessible={false}
-          tabIndex={-1}
-          onPress={close}
-          style={[styles.content, isCovered && { paddingBottom: height * PANEL_SHARE }]}
-        >
+        <Pressable ref={viewport.contentRef} accessible={false} tabIndex={-1} onPress={close} style={styles.content}>
           <ArticleText
             {...{ story, version, saved, viewport, firstParagraph, translated }}
             showReadings={showReadings && !writesSpaces(version.lang)}
@@ -110,12 +100,14 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
             onWordPress={panel.openWord}
             onLookUp={panel.listWords}
           />
+          {/* Room to lift even the last word above the sheet. */}
+          {isCovered && <View style={{ height: height * PANEL_SHARE }} />}
         </Pressable>
       </ScrollView>
-      {translated && !version.translation && (
-        <AppText role="status" aria-live="polite" variant="caption" tone="muted" centred style={styles.notice}>
-          {t(readerMessages.translationPreparing)}
-        </AppText>
+      {translated && !version.translation ? (
+        <Notice message={readerMessages.translationPreparing} />
+      ) : (
+        !panel.wasOpened && <TapHint />
       )}
       <ReaderBar
         lang={version.lang}
@@ -141,8 +133,7 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   area: { flex: 1 },
   content: { padding: SPACE.page, paddingBottom: SPACE.xl, cursor: 'auto', outlineWidth: 0 },
-  notice: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.sm, backgroundColor: colors.sunken },
-}));
+});

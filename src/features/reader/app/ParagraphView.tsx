@@ -9,9 +9,10 @@ import { Aside } from '../../articles/app/Aside';
 import { paragraphAt } from '../../articles/model/paragraphs';
 import type { Version } from '../../articles/model/version';
 import { ReadAsOne } from './ReadAsOne';
+import type { WordPanel } from './useWordPanel';
 import type { Viewport } from './viewport';
 import { WordFlow } from './WordFlow';
-import type { Extent, WordFlowProps } from './wordFlowProps';
+import type { WordFlowProps } from './wordFlowProps';
 
 export interface ParagraphViewProps extends Pick<
   WordFlowProps,
@@ -21,8 +22,8 @@ export interface ParagraphViewProps extends Pick<
   index: number;
   translated: boolean;
   viewport: Viewport;
-  onWordPress: (paragraph: number, token: number, extent: Extent) => void;
-  onLookUp: (paragraph: number) => void;
+  onWordPress: WordPanel['openWord'];
+  onLookUp: WordPanel['listWords'];
 }
 
 /** Saving a word redraws only the paragraphs that hold it. */
@@ -49,7 +50,7 @@ export const ParagraphView = memo(function ParagraphView(props: ParagraphViewPro
   return (
     <View testID={`paragraph-${index}`} style={{ marginBottom: readingSizePt * 1.1 }}>
       <View ref={viewport.paragraphRef(index)} collapsable={false}>
-        <ReadAsOne text={paragraph.text} lang={lang} isHeadline={isHeadline} onLookUp={() => onLookUp(index)}>
+        <ReadAsOne text={paragraph.text} lang={lang} isHeadline={isHeadline} onLookUp={() => onLookUp(version, index)}>
           {paragraph.tokens.length > 0 ? (
             <WordFlow
               {...marks}
@@ -57,7 +58,7 @@ export const ParagraphView = memo(function ParagraphView(props: ParagraphViewPro
               lang={lang}
               variant={variant}
               sizePt={sizePt}
-              onWordPress={(token, extent) => onWordPress(index, token, extent)}
+              onWordPress={(token, extent) => onWordPress(version, index, token, extent)}
             />
           ) : (
             <AppText lang={lang} variant={variant} sizePt={sizePt}>

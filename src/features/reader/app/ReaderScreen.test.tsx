@@ -33,7 +33,7 @@ async function openReader(version, { story, prepare } = {}) {
       await prepare?.(db);
     },
   });
-  await screen.findByRole('heading', { name: version.title });
+  await screen.findByText(/adapted for learners/);
   return rendered;
 }
 
@@ -41,7 +41,7 @@ test('a tapped word is highlighted, saved and then underlined', async () => {
   const { db, navigation } = await openReader(RAIN);
   await tap('ríos');
   expect(screen.getByText(/meaning of río/)).toBeVisible();
-  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await fireEvent.press(await screen.findByRole('button', { name: /Save/ }));
   await screen.findByRole('button', { name: /In deck/ });
   const [card] = await selectCards(db, '');
   expect(card).toMatchObject({ lemma: 'río', definition: 'meaning of río', blanks: [[4, 8]] });
@@ -58,9 +58,9 @@ test('a save that fails is shown, and can be tried again', async () => {
   const { db } = await openReader(RAIN);
   await tap('ríos');
   jest.spyOn(db, 'write').mockRejectedValueOnce(new Error('The disk is full.'));
-  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await fireEvent.press(await screen.findByRole('button', { name: /Save/ }));
   await screen.findByText('That could not be saved. Please try again.');
-  await fireEvent.press(screen.getByRole('button', { name: /Save/ }));
+  await fireEvent.press(await screen.findByRole('button', { name: /Save/ }));
   await screen.findByRole('button', { name: /In deck/ });
   expect(screen.queryByText('That could not be saved. Please try again.')).toBeNull();
 });
@@ -109,6 +109,6 @@ test('only a web address is opened as the source', async () => {
   await openReader(RAIN, {
     story: { sourceUrl: 'https://example.org/rain', licence: { name: 'CC BY', url: 'tel:112' } },
   });
-  await fireEvent.press(screen.getByRole('link'));
+  await fireEvent.press(await screen.findByRole('link'));
   expect(open.mock.calls).toEqual([['https://example.org/rain']]);
 });

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
+import { useAfterPaint } from '../../../shared/app/components/useAfterPaint';
 import type { Lang } from '../../../shared/model/languages';
 import { storyQueries, useVersionsDownload } from '../../articles/app/storyQueries';
 import type { Story } from '../../articles/model/story';
@@ -23,7 +24,7 @@ const useVersion = (id: string | undefined, nativeLang: Lang): Version | null | 
 
 /** The version being read. Once that is on the screen its siblings are fetched too, so that a switch is at once. */
 export function useVersions(story: Story, currentId: string | undefined, nativeLang: Lang): Versions {
-  const settled = useDeferredValue(true, false);
+  const settled = useAfterPaint(true, false);
   const ids = story.versions.map(({ id }) => id);
   const wanted = ids.map((id) => (settled || id === currentId ? id : undefined));
   const first = useVersion(wanted[0], nativeLang);

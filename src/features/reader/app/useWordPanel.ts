@@ -13,8 +13,11 @@ export interface WordPanel {
   use?: WordUse;
   /** The paragraph whose words are listed to choose from. */
   listed?: number;
-  openWord(paragraph: number, token: number, extent: Extent): void;
-  listWords(paragraph: number): void;
+  /** Whether either has been open since the article was. */
+  wasOpened: boolean;
+  /** These two take the version, so that a level switch need not redraw every paragraph with new handlers. */
+  openWord(version: Version, paragraph: number, token: number, extent: Extent): void;
+  listWords(version: Version, paragraph: number): void;
   pick(use: WordUse): void;
   close(): void;
   onHeight(height: number): void;
@@ -23,8 +26,8 @@ export interface WordPanel {
 /** What covers the bottom of the article. The word on the sheet is kept in sight above it. */
 export function useWordPanel(version: Version, viewport: Viewport): WordPanel {
   const animated = !useReducedMotion();
-  const [opened, setPanel] = useState<Panel>();
-  if (opened && opened.versionId !== version.id) setPanel(undefined);
+  const [opened, setPanel] = useState<Panel | null>();
+  if (opened && opened.versionId !== version.id) setPanel(null);
   const panel = opened?.versionId === version.id ? opened : undefined;
 
   const covered = useRef(0);
@@ -39,15 +42,16 @@ export function useWordPanel(version: Version, viewport: Viewport): WordPanel {
 
   return {
     use: panel?.use,
+    wasOpened: opened !== undefined,
     listed: panel && !panel.use ? panel.paragraph : undefined,
     openWord: useCallback(
-      (paragraph, token, inWindow) => {
-        const use = wordUseAt(version, paragraph, token);
-        setPanel(use && { versionId: version.id, use, extent: viewport.inArticle(inWindow) });
+      (tapped, paragraph, token, inWindow) => {
+        const use = wordUseAt(tapped, paragraph, token);
+        setPanel(use && { versionId: tapped.id, use, extent: viewport.inArticle(inWindow) });
       },
-      [version, viewport],
+      [viewport],
     ),
-    listWords: useCallback((paragraph) => setPanel({ versionId: version.id, paragraph }), [version.id]),
+    listWords: useCallback(({ id }, paragraph) => setPanel({ versionId: id, paragraph }), []),
     pick(use) {
       const { length } = paragraphAt(version, use.paragraph).text;
       setPanel({
@@ -56,7 +60,7 @@ export function useWordPanel(version: Version, viewport: Viewport): WordPanel {
         extent: viewport.extentOf(use.paragraph, use.token.start / length, use.token.end / length),
       });
     },
-    close: useCallback(() => setPanel(undefined), []),
+    close: useCallback(() => setPanel(null), []),
     onHeight(height) {
       covered.current = height;
       showWord();

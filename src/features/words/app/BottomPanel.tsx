@@ -1,19 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Easing, PanResponder, Platform, ScrollView, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../shared/app/components/IconButton';
+import { useAfterPaint } from '../../../shared/app/components/useAfterPaint';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { commonMessages } from '../../../shared/app/i18n/messages/common';
 import { themedStyles } from '../../../shared/app/theme/theme';
-import { MOTION_MS, RADIUS, SPACE } from '../../../shared/app/theme/tokens';
-import { useReducedMotion } from '../../../shared/app/theme/useReducedMotion';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../shared/app/theme/tokens';
 import { usePanelFocus } from './usePanelFocus';
+import { usePanelMotion } from './usePanelMotion';
 
 /** The most of the reading area that a panel covers. */
 export const PANEL_SHARE = 0.68;
-const RISE = 32;
-const DRAG_TO_CLOSE = 64;
 
 export interface PanelEvents {
   onClose: () => void;
@@ -42,23 +41,11 @@ export function BottomPanel({
   const styles = useStyles();
   const { t } = useI18n();
   const { bottom } = useSafeAreaInsets();
-  const still = useReducedMotion();
   const titleRef = useRef<View>(null);
-  usePanelFocus(titleRef, useIsFocused() ? onClose : null);
-
-  const [drop] = useState(() => new Animated.Value(still ? 0 : RISE));
-  const { rise, drag } = useMemo(() => {
-    const timing = { toValue: 0, duration: still ? 0 : MOTION_MS, easing: Easing.out(Easing.cubic) };
-    const rise = (): void => Animated.timing(drop, { ...timing, useNativeDriver: Platform.OS !== 'web' }).start();
-    const drag = PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderMove: (_event, { dy }) => drop.setValue(Math.max(0, dy)),
-      onPanResponderRelease: (_event, { dy }) => (dy > DRAG_TO_CLOSE ? onClose() : rise()),
-      onPanResponderTerminate: rise,
-    });
-    return { rise, drag };
-  }, [drop, still, onClose]);
-  useEffect(rise, [rise]);
+  // The text comes first. The buttons take longer to mount, and join it while the panel is still rising.
+  const shown = useAfterPaint(true, false);
+  usePanelFocus(titleRef, shown, useIsFocused() ? onClose : null);
+  const motion = usePanelMotion(onClose);
 
   return (
     <Animated.View
@@ -66,15 +53,15 @@ export function BottomPanel({
       aria-label={label}
       onAccessibilityEscape={onClose}
       onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height - bottom)}
-      style={[styles.panel, { bottom: -bottom, paddingBottom: bottom + SPACE.md, transform: [{ translateY: drop }] }]}
+      style={[styles.panel, { bottom: -bottom, paddingBottom: bottom + SPACE.md }, ...motion.style]}
     >
-      <View style={styles.head} {...drag.panHandlers}>
+      <View style={styles.head} {...motion.handlers}>
         <View style={styles.grabber} />
         <View ref={titleRef} accessible tabIndex={Platform.OS === 'web' ? -1 : undefined} style={styles.title}>
           {title}
         </View>
-        {action}
-        <IconButton icon="close" tone="muted" label={t(commonMessages.close)} onPress={onClose} />
+        {shown && action}
+        {shown && <IconButton icon="close" tone="muted" label={t(commonMessages.close)} onPress={onClose} />}
       </View>
       <ScrollView
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
@@ -83,7 +70,7 @@ export function BottomPanel({
       >
         {children}
       </ScrollView>
-      {footer}
+      {footer ? <View style={styles.footer}>{shown && footer}</View> : null}
     </Animated.View>
   );
 }
@@ -102,12 +89,15 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 -6px 24px -10px ${colors.scrim}`,
   },
   head: {
+    minHeight: SPACE.lg + TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingTop: SPACE.lg,
     paddingStart: SPACE.page,
     paddingEnd: SPACE.sm,
     userSelect: 'none',
+    // Or a browser takes the drag for a scroll.
+    ...Platform.select({ web: { touchAction: 'none' } }),
   },
   grabber: {
     position: 'absolute',
@@ -120,5 +110,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.rule,
   },
   title: { flex: 1, alignSelf: 'center', alignItems: 'flex-start', outlineWidth: 0 },
+  footer: { minHeight: 52, paddingHorizontal: SPACE.page, paddingTop: SPACE.xs, gap: SPACE.sm },
   body: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.md, gap: SPACE.md },
 }));

@@ -71,7 +71,7 @@ export function WordSheet({
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <>
       {card?.definition && sense && !hasMeaning(card, sense.definition) ? (
         <>
           <AppText variant="caption" tone="muted" numberOfLines={1}>
@@ -106,7 +106,7 @@ export function WordSheet({
           />
         )}
       </View>
-    </View>
+    </>
   );
 
   return (
@@ -127,7 +127,6 @@ export function WordSheet({
 }
 
 const useStyles = themedStyles((colors) => ({
-  footer: { paddingHorizontal: SPACE.page, paddingTop: SPACE.xs, gap: SPACE.sm },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   save: { flex: 1 },
   listen: { width: 56, borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },

@@ -18,6 +18,13 @@ export const wordQueries = queries.injectEndpoints({
       query: (key) => (services) => lookUp(services, key),
       providesTags: (sense) => (sense ? [] : ['server']),
     }),
+    hasSavedAny: build.query<boolean, undefined>({
+      query:
+        () =>
+        async ({ db }) =>
+          (await db.first('SELECT 1 FROM cards LIMIT 1')) !== null,
+      providesTags: (hasSaved) => (hasSaved ? [] : ['cards']),
+    }),
     /** `keys` is a JSON list of word keys. */
     cardsOfWords: build.query<readonly CardOfWord[], { lang: Lang; keys: string }>({
       query:

@@ -11,7 +11,7 @@ export const storyMessages = {
     zh: '{count} 分钟',
     ja: '{count}分',
     hi: '{count} मिनट',
-    ar: '{count, plural, one {دقيقة} two {دقيقتان} few {# دقائق} other {# دقيقة}}',
+    ar: '{count, plural, zero {# دقيقة} one {دقيقة} two {دقيقتان} few {# دقائق} many {# دقيقة} other {# دقيقة}}',
   },
   read: {
     en: 'Read',

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../shared/app/components/AppText';
+import { useAfterPaint } from '../../../shared/app/components/useAfterPaint';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import type { Message } from '../../../shared/app/i18n/message';
+import { readerMessages } from '../../../shared/app/i18n/messages/reader';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { SPACE } from '../../../shared/app/theme/tokens';
+import { wordQueries } from '../../words/app/wordQueries';
+
+/** A quiet line above the reader's bar. */
+export function Notice({ message }: { message: Message }): ReactElement {
+  return (
+    <AppText role="status" aria-live="polite" variant="caption" tone="muted" centred style={useStyles().notice}>
+      {useI18n().t(message)}
+    </AppText>
+  );
+}
+
+/** Nothing shows that words can be tapped, so a learner who has never saved one is told. */
+export function TapHint(): ReactElement | null {
+  const { data: hasSavedAny } = wordQueries.useHasSavedAnyQuery(undefined, { skip: !useAfterPaint(true, false) });
+  return hasSavedAny === false ? <Notice message={readerMessages.tapHint} /> : null;
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.sm, backgroundColor: colors.sunken },
+}));
