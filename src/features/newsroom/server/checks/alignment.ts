@@ -11,6 +11,10 @@ const LENGTH_VARIANCE = 2.5;
 const ANCHOR_WEIGHT = 3;
 /** How much better another order must fit before the given one is called wrong. */
 const SWAP_MARGIN = 4;
+const TOPIC_TAGS = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'NUM'];
+const STEM_LETTERS = 5;
+/** Even the plainest retelling keeps one in this many of its content words from the source. */
+const TOPICS_FOR_EACH_SHARED = 9;
 
 /** What survives translation: length, numbers, and the consonants of names and borrowed words. */
 function outline({ text, words }: Part, lang: Lang) {
@@ -43,13 +47,33 @@ function swappedPair(text: Passage, original: Passage): [number, number] | undef
     .find(([a, b]) => at(a, b) + at(b, a) - at(a, a) - at(b, b) > SWAP_MARGIN);
 }
 
-export function checkAlignment({ text, original }: Draft, paragraphCount: number | null): Fault[] {
+const topicsOf = ({ words }: Part) =>
+  new Set(
+    words.filter(({ pos }) => TOPIC_TAGS.includes(pos)).map(({ lemma }) => lemma.toLowerCase().slice(0, STEM_LETTERS)),
+  );
+
+/** A paragraph of a rewrite that has next to nothing in common with the section that it should retell. */
+function strayParagraph(text: Passage, source: Passage): Part | undefined {
+  if (text.lang !== source.lang || text.paragraphs.length !== source.paragraphs.length) return undefined;
+  const sections = source.paragraphs.map(topicsOf);
+  return text.paragraphs.find((part, at) => {
+    const topics = [...topicsOf(part)];
+    return (
+      topics.filter((topic) => sections[at]?.has(topic)).length < Math.floor(topics.length / TOPICS_FOR_EACH_SHARED)
+    );
+  });
+}
+
+export function checkAlignment({ text, source, original }: Draft, paragraphCount: number | null): Fault[] {
   const fault = (reason: string): Fault[] => [{ kind: 'paragraphs', reason }];
   const count = text.paragraphs.length;
   const wanted = paragraphCount ?? original?.paragraphs.length ?? Math.max(count, 1);
   if (count !== wanted) return fault(`The text has ${count} paragraphs. It must have exactly ${wanted}.`);
   const split = text.parts.find((part) => /[\n\r]/.test(part.text));
   if (split) return fault(`${split.label} holds a line break. Keep each paragraph in one piece.`);
+  const stray = original ? undefined : strayParagraph(text, source);
+  if (stray)
+    return fault(`${stray.label} does not retell its own section of the source. Say only what that section says.`);
   const pair = original?.paragraphs.length === count ? swappedPair(text, original) : undefined;
   if (!pair) return [];
   return fault(

@@ -171,5 +171,15 @@ describe('a rewrite', () => {
     expect(await checkRewrite([sentence], true, source)).toEqual([]);
   });
 
+  test('is refused when a paragraph does not retell its own section', async () => {
+    const opening = 'Bristol has a new library.';
+    const invented =
+      'The event has raised wide concerns about road safety, and local leaders are calling for tougher rules.';
+    expect(await checkRewrite([opening, 'Lots of parents and children visited. They took many books home.'])).toEqual(
+      [],
+    );
+    expect(await kindsOf(checkRewrite([opening, invented]))).toEqual(['paragraphs']);
+  });
+
   test('with no paragraphs is refused', async () => expect(await kindsOf(checkRewrite([]))).toEqual(['paragraphs']));
 });

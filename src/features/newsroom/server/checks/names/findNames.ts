@@ -48,7 +48,7 @@ export const mayBeName = (word: Word, lang: Lang): boolean =>
   spellsSounds(word);
 
 /** How much rarer the spelling is in other languages of the Latin script. */
-export function zipfGap(spelling: string, lang: Lang): number {
+function zipfGap(spelling: string, lang: Lang): number {
   const abroad = (NEIGHBOURS[lang] ?? [])
     .map(loadFrequency)
     .map((zipf) => Math.max(zipf(spelling), zipf(anyAscii(spelling))));
