@@ -110,6 +110,12 @@ describeInBrowser('Review, Deck and Progress', () => {
   });
 
   test('the deck is searched, filtered and scrolled to its end', async () => {
+    const expectListed = (lemmas) =>
+      eventually(async () =>
+        expect(await page.getByText(/^meaning of/).allTextContents()).toEqual(
+          lemmas.map((lemma) => `meaning of ${lemma}`),
+        ),
+      );
     const fillers = Array.from({ length: 100 }, (_, index) => `palabra${index}`);
     await open('Deck', ['camión', { lemma: 'casa', reviews: TWO_PASSES }, ...fillers]);
     await page.getByText('102 cards').waitFor();
@@ -119,12 +125,11 @@ describeInBrowser('Review, Deck and Progress', () => {
       expect(await button(page, 'camión').isVisible()).toBe(true);
     });
     await page.getByRole('searchbox').pressSequentially('CAMION');
-    await page.getByText('1 card', { exact: true }).waitFor();
+    await expectListed(['camión']);
     await radio(page, 'Review').click();
     await button(page, 'Show all cards').click();
     await radio(page, 'Review').click();
-    await button(page, 'casa').waitFor();
-    await page.getByText('1 card', { exact: true }).waitFor();
+    await expectListed(['casa']);
   });
 
   test('a card is edited without losing typed text, and its deletion is undone', async () => {

@@ -1,11 +1,19 @@
 import { queries } from '../../../shared/app/store/queries';
+import type { Lang } from '../../../shared/model/languages';
 import type { Card } from '../model/card';
 import { loadCard } from './cardTable';
-import { searchDeck, type DeckListing, type DeckSearch } from './searchDeck';
+import { countCards, searchDeck, type DeckSearch, type ListedCard } from './searchDeck';
 
-export const { useDeckListingQuery, useCardByIdQuery } = queries.injectEndpoints({
+export const { useDeckSizeQuery, useDeckSearchQuery, useCardByIdQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
-    deckListing: build.query<DeckListing, DeckSearch>({
+    deckSize: build.query<number, Lang>({
+      query:
+        (lang) =>
+        ({ db }) =>
+          countCards(db, lang),
+      providesTags: ['cards'],
+    }),
+    deckSearch: build.query<ListedCard[], DeckSearch>({
       query:
         (search) =>
         ({ db }) =>

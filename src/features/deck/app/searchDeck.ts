@@ -14,36 +14,40 @@ export interface DeckSearch {
 
 export type ListedCard = Pick<Card, 'id' | 'lang' | 'lemma' | 'reading' | 'definition' | 'status'>;
 
-export interface DeckListing {
-  /** Of the whole deck, whatever was searched for. */
-  deckSize: number;
-  matchCount: number;
-  cards: ListedCard[];
-}
+// ?1 is the language, ?2 the folded text, ?3 the status and ?4 the limit.
+const IN_SCOPE = `SELECT rowid AS found, createdAt, searchKey FROM cards INDEXED BY cardsByAge
+  WHERE lang = ?1 AND deleted = 0 AND (?3 IS NULL OR status = ?3)`;
 
-const IN_DECK = 'FROM cards INDEXED BY cardsByAge WHERE lang = ?1 AND deleted = 0';
-
-// A search key starts with the card's word and a line break. Earlier rules rank higher.
-const RANK = `CASE
-  WHEN instr(searchKey || char(10), ?2 || char(10)) = 1 THEN 0
-  WHEN instr(searchKey, ?2) = 1 THEN 1
-  ELSE 2 END`;
+// A search key starts with the card's word and a line break, so the word itself sorts before longer ones.
+const STARTS_WITH_TEXT = `searchKey >= ?2 AND searchKey < ?2 || char(0x10FFFF) AND ?2 <> ''`;
 
 const FIELDS = ['id', 'lang', 'lemma', 'reading', 'definition', 'status'] satisfies (keyof ListedCard)[];
 const LISTED_CARD = `json_object(${FIELDS.map((field) => `'${field}', card ->> '${field}'`).join()})`;
 
-/** Newest first, but the word itself and words that start with the text come before other matches. */
-export function searchDeck(reader: Reader, { lang, text, status, limit }: DeckSearch): Promise<DeckListing> {
+// The first scan stops once it has enough. Only then can it have missed better matches, which the second looks for.
+const MATCHES = `'cards', (
+  WITH newest AS MATERIALIZED (${IN_SCOPE} AND instr(searchKey, ?2) > 0 ORDER BY createdAt DESC LIMIT ?4),
+  starting AS (
+    ${IN_SCOPE} AND ${STARTS_WITH_TEXT} ORDER BY searchKey
+    LIMIT (SELECT iif(count(*) = ?4 AND ?2 <> '', ?4, 0) FROM newest)
+  ),
+  best AS (
+    SELECT found FROM (SELECT * FROM newest UNION SELECT * FROM starting)
+    ORDER BY iif(${STARTS_WITH_TEXT}, searchKey, NULL) NULLS LAST, createdAt DESC LIMIT ?4
+  )
+  SELECT json_group_array(${LISTED_CARD}) FROM best CROSS JOIN cards ON cards.rowid = found
+)`;
+
+/** Words that start with the text come first, in the order of the alphabet; then other matches, newest first. */
+export async function searchDeck(reader: Reader, { lang, text, status, limit }: DeckSearch): Promise<ListedCard[]> {
   const folded = foldForSearch(text).replace(/\s+/g, ' ');
-  const matches = `${IN_DECK} AND instr(searchKey, ?2) > 0 AND (?3 IS NULL OR status = ?3)`;
-  const order = folded === '' ? 'createdAt DESC' : `${RANK}, createdAt DESC`;
-  return selectJson(
-    reader,
-    `'deckSize', (SELECT count(*) FROM cards WHERE lang = ?1 AND deleted = 0),
-     'matchCount', (SELECT count(*) ${matches}),
-     'cards', (SELECT json_group_array(${LISTED_CARD}) FROM (
-       SELECT rowid AS found ${matches} ORDER BY ${order} LIMIT ?4
-     ) CROSS JOIN cards ON cards.rowid = found)`,
-    [lang, folded, status, limit],
+  return (await selectJson<{ cards: ListedCard[] }>(reader, MATCHES, [lang, folded, status, limit])).cards;
+}
+
+export async function countCards(reader: Reader, lang: Lang): Promise<number> {
+  const row = await reader.first<{ size: number }>(
+    'SELECT count(*) AS size FROM cards WHERE lang = ? AND deleted = 0',
+    [lang],
   );
+  return row?.size ?? 0;
 }

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, type ReactElement, type Ref } from 'react';
+import { Button } from '../../../shared/app/components/Button';
+import { StateView } from '../../../shared/app/components/StateView';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { deckMessages } from '../../../shared/app/i18n/messages/deck';
+import { DeckRow } from './DeckRow';
+import type { ListedCard } from './searchDeck';
+
+interface CardListProps {
+  ref: Ref<FlashListRef<ListedCard>>;
+  cards: ListedCard[];
+  onEndReached: () => void;
+  onShowAll: () => void;
+}
+
+const KEEP_OFFSET = { disabled: true };
+/** Every row beyond the screen is drawn again at each keystroke. */
+const DRAWN_AHEAD = 100;
+
+export const CardList = memo(function CardList({ ref, cards, onEndReached, onShowAll }: CardListProps): ReactElement {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const open = useCallback((cardId: string) => navigation.navigate('Card', { cardId }), [navigation]);
+  const renderRow = useCallback(({ item }: { item: ListedCard }) => <DeckRow {...item} onOpen={open} />, [open]);
+  return (
+    <FlashList
+      ref={ref}
+      data={cards}
+      renderItem={renderRow}
+      drawDistance={DRAWN_AHEAD}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={
+        <StateView icon="search" title={t(deckMessages.noMatchTitle)} body={t(deckMessages.noMatchBody)}>
+          <Button kind="secondary" label={t(deckMessages.showAll)} onPress={onShowAll} />
+        </StateView>
+      }
+    />
+  );
+});
