@@ -52,7 +52,8 @@ describeInBrowser('signing in and Settings', () => {
     await button(page, 'Weiter').waitFor();
     await radio(page, 'English').click();
     await button(page, 'Continue').click();
-    await radio(page, 'Beginner').click();
+    await radio(page, 'Advanced').click();
+    await radio(page, 'Beginner').press('Space');
     await button(page, 'Start reading').click();
 
     const { articles } = (await server.request('GET', '/articles?lang=es', await server.signIn('x@example.com'))).body;

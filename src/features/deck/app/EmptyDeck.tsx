@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../shared/app/components/Button';
 import { StateView } from '../../../shared/app/components/StateView';
 import { useI18n } from '../../../shared/app/i18n/i18n';
@@ -14,8 +15,12 @@ export function ReadNewsButton(): ReactElement {
 export function EmptyDeck(): ReactElement {
   const { t } = useI18n();
   return (
-    <StateView icon="albums-outline" title={t(deckMessages.emptyTitle)} body={t(deckMessages.emptyBody)}>
-      <ReadNewsButton />
-    </StateView>
+    <ScrollView contentContainerStyle={styles.fills}>
+      <StateView icon="albums-outline" title={t(deckMessages.emptyTitle)} body={t(deckMessages.emptyBody)}>
+        <ReadNewsButton />
+      </StateView>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ fills: { flexGrow: 1 } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { IconButton } from '../../../shared/app/components/IconButton';
 import { Meter } from '../../../shared/app/components/Meter';
@@ -52,7 +52,11 @@ function Session({ stored }: { stored: Queue }): ReactElement {
         {card && <Flashcard card={card} flipped={flipped} onFlip={flip} />}
         {card && (flipped ? <RatingButtons card={card} onRate={rate} /> : <FlipButton onFlip={flip} />)}
         {/* The next due time is known only once the last rating is stored. */}
-        {stored.dueCount === 0 && <CaughtUp queue={stored} />}
+        {stored.dueCount === 0 && (
+          <ScrollView contentContainerStyle={styles.fills}>
+            <CaughtUp queue={stored} />
+          </ScrollView>
+        )}
       </View>
     </>
   );
@@ -79,6 +83,7 @@ function Tally({ queue: { dueCount, reviewedToday } }: { queue: Queue }): ReactE
 
 const styles = StyleSheet.create({
   body: { flex: 1, maxHeight: 760, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  fills: { flexGrow: 1 },
   tally: { gap: SPACE.sm, paddingHorizontal: SPACE.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
 });

@@ -31,17 +31,25 @@ const TIMER_SLACK_MS = 50;
 export function useQueue(paused = false): QueueQuery {
   const { db } = useServices();
   const { studyLang, dailyNewLimit } = useProfile();
-  const { queue, isError, refetch } = useQueueQuery(
+  const { queue, isError, readAtMs, refetch } = useQueueQuery(
     { studyLang, dailyNewLimit },
-    { skip: paused, selectFromResult: ({ data, isError }) => ({ queue: data, isError }) },
+    {
+      skip: paused,
+      selectFromResult: ({ data, isError, fulfilledTimeStamp }) => ({
+        queue: data,
+        isError,
+        readAtMs: fulfilledTimeStamp,
+      }),
+    },
   );
   const nextDueMs = queue?.nextDueMs;
+  // Set anew after each reading, as the clock may have been corrected since.
   useEffect(() => {
     if (paused || !nextDueMs) return;
     const waitMs = nextDueMs - db.nowMs();
     if (waitMs > DAY_MS) return;
     const timer = setTimeout(refetch, waitMs + TIMER_SLACK_MS);
     return () => clearTimeout(timer);
-  }, [db, nextDueMs, paused, refetch]);
+  }, [db, nextDueMs, paused, readAtMs, refetch]);
   return { queue, isError, refetch };
 }

@@ -1,9 +1,16 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+/** In a browser the space bar presses only buttons by itself. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
 }
 
 /** Anything that can be tapped: large enough for a thumb, and visibly pressed. */
@@ -11,6 +18,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...(Platform.OS === 'web' && props.role === 'radio' && !props.disabled && { onKeyDown: clickOnSpace })}
       {...props}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />

@@ -1,0 +1,35 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { RequestError } from '../../../shared/app/http/httpClient';
+import { WelcomeScreen } from './WelcomeScreen';
+
+async function askForCode(post) {
+  await render(<WelcomeScreen http={{ post }} lastEmail="ana@example.com" onSignedIn={jest.fn()} />);
+  await fireEvent.press(screen.getByRole('button', { name: /Send code/ }));
+}
+
+test.each([
+  [new RequestError('', 503, 'mail_failed'), 'The code could not be sent. Check the address, or try again later.'],
+  [new RequestError('', 502), 'Connect to sign in'],
+  [new RequestError('', 429, 'rate_limited', 61), 'Too many tries. Try again in 2 minutes.'],
+])('a refusal (%#) is shown, and announced where there are no live regions', async (error, text) => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await askForCode(() => Promise.reject(error));
+  await screen.findByText(text);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ana@example.com');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(Platform.OS === 'ios' ? [[text]] : []);
+});
+
+test('a code that is too short costs no try, and going back keeps the address', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const post = jest.fn(async () => ({}));
+  await askForCode(post);
+  await fireEvent.changeText(await screen.findByLabelText('Code'), '123');
+  await fireEvent.press(screen.getByRole('button', { name: /Sign in/ }));
+  await screen.findByText('Code incorrect');
+  expect(post).toHaveBeenCalledTimes(1);
+
+  if (Platform.OS === 'android') await act(() => listen.mock.calls.at(-1)[1]());
+  else await fireEvent.press(screen.getByRole('button', { name: /Use another address/ }));
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ana@example.com');
+});

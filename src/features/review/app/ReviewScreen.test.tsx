@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../test/phone/renderScreen';
+import { wordToSave } from '../../../../test/sync/words';
+import { saveCard } from '../../deck/app/cardWrites';
+import { ReviewScreen } from './ReviewScreen';
+import { rateCard } from './reviewWrites';
+
+jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
+
+async function openReview(...lemmas) {
+  const cards = [];
+  const prepare = async (db) => {
+    for (const lemma of lemmas) cards.push(await saveCard(db, wordToSave(lemma)));
+  };
+  const { db } = await renderScreen(<ReviewScreen />, { prepare });
+  return { db, cards };
+}
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const word = (name) => screen.findByRole('heading', { name: new RegExp(name) });
+
+test('the back of a card is not there for a screen reader until it is flipped', async () => {
+  await openReview('puente');
+  await word('puente');
+  const back = () => screen.queryAllByText(/meaning of|Otro puente|Un puente/, { includeHiddenElements: true });
+  expect(back()).toHaveLength(0);
+  await press(/Show answer/);
+  expect(back()).toHaveLength(3);
+  await press(/Good/);
+  await screen.findByText(/All caught up/);
+});
+
+test('a rating that cannot be stored is reported, and its card comes back', async () => {
+  const { db } = await openReview('puente');
+  await press(/Show answer/);
+  jest.spyOn(db, 'write').mockRejectedValueOnce(new Error('The disk is full.'));
+  await press(/Good/);
+  await screen.findByText(/could not be saved/);
+  await word('puente');
+  expect(screen.queryByRole('button', { name: 'Undo last rating' })).toBeNull();
+});
+
+test('the flipped card stays in front when another becomes due before it', async () => {
+  const { db, cards } = await openReview('uno', 'dos');
+  await press(/Show answer/);
+  jest.spyOn(db, 'nowMs').mockReturnValueOnce(Date.now() - 3_600_000);
+  await act(() => rateCard(db, cards[1].id, 'again'));
+  await screen.findByText(/2 cards due/);
+  expect(screen.getByText(/meaning of uno/)).toBeOnTheScreen();
+  await press(/Good/);
+  await word('dos');
+});
