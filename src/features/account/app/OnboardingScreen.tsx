@@ -109,7 +109,13 @@ function Questions(props: { answers: Answers; onAnswer: (answer: Partial<Answers
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  track: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.page, paddingTop: SPACE.page },
+  track: {
+    flexDirection: 'row',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.page,
+    paddingTop: SPACE.page,
+    paddingBottom: SPACE.xs,
+  },
   step: { flex: 1, height: 3, backgroundColor: colors.rule },
   reached: { backgroundColor: colors.accent },
   heading: { gap: SPACE.sm },

@@ -38,7 +38,7 @@ export function WelcomeScreen({ http, lastEmail, onSignedIn }: WelcomeScreenProp
 
   return (
     <Screen>
-      <Page style={[styles.page, !sent && styles.centred]}>
+      <Page style={[styles.page, sent ? tall && styles.lowered : styles.centred]}>
         <View style={styles.masthead}>
           <AppText variant="kicker" tone="muted" centred>
             {formatDate(Date.now(), 'fullDate')}
@@ -76,7 +76,8 @@ export function WelcomeScreen({ http, lastEmail, onSignedIn }: WelcomeScreenProp
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  lowered: { paddingTop: 72 },
   centred: { justifyContent: 'center' },
   masthead: { gap: SPACE.xs },
-  pitch: { gap: SPACE.sm },
+  pitch: { maxWidth: 350, alignSelf: 'center', gap: SPACE.sm },
 });

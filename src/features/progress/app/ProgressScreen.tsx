@@ -59,7 +59,7 @@ const Report = memo(function Report({ progress }: { progress: Progress }): React
             <AppText variant="headline" sizePt={22} lang="en" centred>
               {formatNumber(count)}
             </AppText>
-            <AppText variant="caption" tone="muted" centred>
+            <AppText variant="caption" tone="muted" centred style={styles.totalLabel}>
               {label}
             </AppText>
           </View>
@@ -94,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
   },
   total: { flex: 1, gap: 2 },
+  totalLabel: { paddingHorizontal: SPACE.xs },
   divided: { borderStartWidth: 1, borderColor: colors.rule },
   status: { gap: 6, marginTop: SPACE.md },
   statusLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

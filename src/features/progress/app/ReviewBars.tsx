@@ -40,6 +40,7 @@ export const ReviewBars = memo(function ReviewBars({ days, width, height, axisWi
       yAxisThickness={0}
       yAxisLabelWidth={axisWidth}
       yAxisTextStyle={[typography('caption', 'en', 11), { color: colors.muted }]}
+      showFractionalValues={false}
       disablePress
       disableScroll
     />

@@ -70,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
   },
   text: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, type Tone } from '../../../shared/app/components/AppText';
 import { Button } from '../../../shared/app/components/Button';
 import { Touchable } from '../../../shared/app/components/Touchable';
@@ -14,6 +14,9 @@ import { nextIntervalsDays } from '../model/scheduler';
 import { hasKeyboard } from './reviewKeys';
 
 const TONES: Record<Rating, Tone> = { again: 'danger', hard: 'ink', good: 'onAccent', easy: 'ink' };
+
+/** Below this, the German and Japanese labels would break. */
+const NARROW_WIDTH = 360;
 
 export function FlipButton({ onFlip }: { onFlip: () => void }): ReactElement {
   const styles = useStyles();
@@ -31,6 +34,7 @@ export function FlipButton({ onFlip }: { onFlip: () => void }): ReactElement {
 export function RatingButtons({ card, onRate }: { card: Card; onRate: (rating: Rating) => void }): ReactElement {
   const styles = useStyles();
   const { t } = useI18n();
+  const labelSizePt = useWindowDimensions().width < NARROW_WIDTH ? 13 : 15;
   const intervalsDays = nextIntervalsDays(card);
   return (
     <View style={styles.bar}>
@@ -40,7 +44,7 @@ export function RatingButtons({ card, onRate }: { card: Card; onRate: (rating: R
         return (
           <View key={rating} style={styles.place}>
             <Touchable onPress={() => onRate(rating)} style={[styles.button, styles.rating, styles[rating]]}>
-              <AppText variant="label" sizePt={15} tone={TONES[rating]} centred>
+              <AppText variant="label" sizePt={labelSizePt} tone={TONES[rating]} centred>
                 {name}
               </AppText>
               <AppText variant="caption" sizePt={12} tone={rating === 'good' ? 'onAccent' : 'muted'} centred>

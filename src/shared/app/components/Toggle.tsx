@@ -11,14 +11,15 @@ interface ToggleProps {
 /** The platform's switch in the theme's colours. */
 export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
+  const thumb = colors.scheme === 'dark' ? colors.ink : colors.raised;
   return (
     <Switch
       aria-label={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.accent }}
-      thumbColor={colors.raised}
-      {...(Platform.OS === 'web' && { activeThumbColor: colors.raised, style: { height: 28 } })}
+      thumbColor={thumb}
+      {...(Platform.OS === 'web' && { activeThumbColor: thumb, style: { height: 28 } })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { AppText } from '../../../../shared/app/components/AppText';
 import { SegmentedControl } from '../../../../shared/app/components/SegmentedControl';
 import { useI18n } from '../../../../shared/app/i18n/i18n';
+import { deckMessages } from '../../../../shared/app/i18n/messages/deck';
 import { levelNames } from '../../../../shared/app/i18n/messages/levels';
 import { welcomeMessages as messages } from '../../../../shared/app/i18n/messages/welcome';
 import { themedStyles } from '../../../../shared/app/theme/theme';
@@ -42,7 +43,7 @@ export function Specimen(): ReactElement {
     <View style={styles.clipping}>
       <View style={styles.levels}>
         <SegmentedControl
-          label={t(messages.example)}
+          label={t(deckMessages.example)}
           segments={LEVELS.map((value) => ({ value, label: t(levelNames[value]), tone: value }))}
           value={level}
           onChange={setLevel}

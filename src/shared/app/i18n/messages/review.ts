@@ -17,7 +17,7 @@ export const reviewMessages = {
     en: '{count, plural, one {# review today} other {# reviews today}}',
     es: '{count, plural, one {# repaso hoy} other {# repasos hoy}}',
     fr: '{count, plural, one {# révision aujourd’hui} other {# révisions aujourd’hui}}',
-    de: '{count, plural, one {# Wiederholung heute} other {# Wiederholungen heute}}',
+    de: '{count, plural, one {# Antwort heute} other {# Antworten heute}}',
     pt: '{count, plural, one {# revisão hoje} other {# revisões hoje}}',
     ru: '{count, plural, one {# повторение сегодня} few {# повторения сегодня} many {# повторений сегодня} other {# повторения сегодня}}',
     zh: '{count, plural, other {今天已复习 # 次}}',
