@@ -19,7 +19,7 @@ const STYLE: Record<Level, string> = {
 
 const PARAGRAPH_LENGTH: Record<Level, string> = {
   beginner: 'two to four sentences, at most 35 words, with only the main point of its section',
-  intermediate: 'two to four sentences, at most 55 words',
+  intermediate: 'one to four sentences, at most 55 words',
   advanced: 'at most 80 words',
 };
 
@@ -27,8 +27,8 @@ const NOTES_ON_LANGUAGE: Partial<Record<Lang, string>> = {
   ru: 'Write names in Cyrillic, with no stress marks.',
   zh: 'Use simplified characters and full-width punctuation, with no pinyin. Write names in their usual Chinese form.',
   ja: 'Use ordinary kanji and kana, with no furigana, romaji or spaces. Write foreign names in katakana.',
-  hi: 'Write everything in Devanagari, names too, and end sentences with the danda.',
-  ar: 'Write names in Arabic script, and add no vowel marks.',
+  hi: 'Write every word in Devanagari, names too, keep the digits 0 to 9, and end sentences with the danda.',
+  ar: 'Write names in Arabic script, and add no vowel marks but the usual tanwin.',
 };
 
 function textPrompt(
@@ -86,6 +86,7 @@ export function renderPrompt(original: Text & { lang: Lang }, lang: Lang, level:
   const rules = [
     'Translate the headline and each paragraph, in order. Learners read the two side by side, so each paragraph says all that its original says, and no more.',
     'Write as a native journalist would, not word for word, and leave no phrase untranslated.',
+    'Give each name in its usual form, and add none to explain: no first name, country or date that the original leaves out.',
     `Keep the level. ${STYLE[level]}`,
   ];
   return {

@@ -41,7 +41,8 @@ export function checkCutOff({ text, original }: Draft): Fault[] {
       return fault(`stops in the middle of ${quote(part.sentences.at(-1)?.text ?? '')}. Finish the sentence.`);
     }
     if (!counterpart || part === text.headline) return [];
-    const fewerSentences = part.sentences.length < counterpart.sentences.length;
+    // Japanese cuts sentences shorter, and its polite endings say little in many letters.
+    const fewerSentences = part.sentences.length < counterpart.sentences.length && original?.lang !== 'ja';
     const isShort = letters + (fewerSentences ? 0 : SLACK_LETTERS) < expected * SHORTEST_SHARE;
     return isShort ? fault('leaves out part of the original paragraph. Translate every sentence of it.') : [];
   });

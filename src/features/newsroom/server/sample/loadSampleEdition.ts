@@ -1,6 +1,7 @@
 import type { Lang } from '../../../../shared/model/languages';
 import { LEVELS } from '../../../../shared/model/levels';
 import type { Db } from '../../../../shared/server/database/schema';
+import type { Sense } from '../../../articles/model/version';
 import type { PublishedVersion } from '../../../articles/server/versions';
 import { wordUses } from '../../../words/model/wordUses';
 import { addSenses } from '../../../words/server/glossaries';
@@ -19,19 +20,34 @@ import {
 } from './sampleStories';
 import { readSampleWords, type SampleWords } from './sampleWords';
 
-async function addGlossary(db: Db, version: PublishedVersion, nativeLang: Lang, words: SampleWords): Promise<string[]> {
-  const entries = wordUses(version).flatMap((use) => {
-    const sense = words(use, nativeLang);
-    return sense ? { ...use, ...sense, lemma: use.token.lemma } : [];
-  });
-  const faults = await checkGlossary({ lang: version.lang, nativeLang, entries });
-  const placed = entries
-    .filter((_, at) => !faults[at])
-    .flatMap(({ paragraph, tokenIndexes, definition, example }) =>
-      tokenIndexes.map((token) => ({ paragraph, token, definition, example })),
-    );
-  await addSenses(db, version.id, nativeLang, placed);
-  return faults.flatMap((fault) => (fault ? `${version.lang} to ${nativeLang}: ${fault.reason}` : []));
+const senseKey = ({ definition, example }: Sense) => `${definition}|${example}`;
+
+/** Gives the versions, all in one language, their glossary. A meaning is checked once, where it is first used. */
+async function addGlossaries(
+  db: Db,
+  versions: PublishedVersion[],
+  lang: Lang,
+  nativeLang: Lang,
+  words: SampleWords,
+): Promise<string[]> {
+  const entries = versions.flatMap((version) =>
+    wordUses(version).flatMap((use) => {
+      const sense = words(use, nativeLang);
+      return sense ? { ...use, ...sense, lemma: use.token.lemma, version } : [];
+    }),
+  );
+  const distinct = [...new Map(entries.toReversed().map((entry) => [senseKey(entry), entry])).values()];
+  const faults = await checkGlossary({ lang, nativeLang, entries: distinct });
+  const refused = new Set(distinct.filter((_, at) => faults[at]).map(senseKey));
+  for (const version of versions) {
+    const placed = entries
+      .filter((entry) => entry.version === version && !refused.has(senseKey(entry)))
+      .flatMap(({ paragraph, tokenIndexes, definition, example }) =>
+        tokenIndexes.map((token) => ({ paragraph, token, definition, example })),
+      );
+    await addSenses(db, version.id, nativeLang, placed);
+  }
+  return faults.flatMap((fault) => (fault ? `${lang} to ${nativeLang}: ${fault.reason}` : []));
 }
 
 async function loadStory(db: Db, story: SampleStory, place: number): Promise<string[]> {
@@ -45,7 +61,7 @@ async function loadStory(db: Db, story: SampleStory, place: number): Promise<str
   );
   const refusals: string[] = [];
   for (const lang of langs) {
-    const words = readSampleWords(lang);
+    const versions: PublishedVersion[] = [];
     for (const level of LEVELS) {
       const text = readSampleText(story, lang, level);
       const original =
@@ -53,9 +69,11 @@ async function loadStory(db: Db, story: SampleStory, place: number): Promise<str
       const faults = await checkText({ source, original, text, lang, paragraphCount: source.paragraphs.length });
       refusals.push(...faults.map(({ reason }) => `${folder}, ${lang}, ${level}: ${reason}`));
       const version = faults.length === 0 && (await publishVersion(db, { storyId, lang, level }, text));
-      if (!version) continue;
-      for (const nativeLang of glossaryLanguages(story, lang))
-        refusals.push(...(await addGlossary(db, version, nativeLang, words)));
+      if (version) versions.push(version);
+    }
+    const words = readSampleWords(lang);
+    for (const nativeLang of glossaryLanguages(story, lang)) {
+      refusals.push(...(await addGlossaries(db, versions, lang, nativeLang, words)));
     }
   }
   return refusals;

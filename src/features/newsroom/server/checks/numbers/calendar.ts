@@ -16,7 +16,7 @@ const AMBIGUOUS =
 /** A year that starts on a Monday. */
 const YEAR = 2024;
 
-function namesOf(lang: Lang): { pattern: RegExp; name: Omit<CalendarName, 'text'> }[] {
+function namesOf(lang: Lang): { pattern: string; name: Omit<CalendarName, 'text'> }[] {
   const entries = (unit: CalendarName['unit'], count: number, locale: string, width: 'long' | 'short') =>
     Array.from({ length: count }, (_, at) => {
       const date = unit === 'month' ? Date.UTC(YEAR, at, 1) : Date.UTC(YEAR, 0, at + 1);
@@ -33,7 +33,7 @@ function namesOf(lang: Lang): { pattern: RegExp; name: Omit<CalendarName, 'text'
   ]);
 }
 
-function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): RegExp {
+function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): string {
   const forms: Partial<Record<Lang, string>> = {
     en: `${word.replace(/^sep$/, 'sept?')}s?`,
     de: `${word}(?:s|abend|morgen|nacht|(?:vor|nach)?mittag)?`,
@@ -43,20 +43,26 @@ function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): RegExp
     ja: word.replace(/日$/, ''),
     ar: `[وبل]?${word}`,
   };
-  const form = forms[lang] ?? `${word}${unit === 'weekday' ? 's?' : ''}`;
-  return new RegExp(writesSpaces(lang) ? `(?<![\\p{L}\\p{M}])${form}(?![\\p{L}\\p{M}])` : form, 'u');
+  return forms[lang] ?? `${word}${unit === 'weekday' ? 's?' : ''}`;
 }
 
-const names = new Map<Lang, ReturnType<typeof namesOf>>();
+/** One expression with a group for each name. */
+function calendarOf(lang: Lang) {
+  const names = namesOf(lang);
+  const any = `(?:${names.map(({ pattern }) => `(${pattern})`).join('|')})`;
+  return { names, pattern: new RegExp(writesSpaces(lang) ? `(?<![\\p{L}\\p{M}])${any}(?![\\p{L}\\p{M}])` : any, 'gu') };
+}
+
+const calendars = new Map<Lang, ReturnType<typeof calendarOf>>();
 
 /** The months and weekdays that the text names. */
 export function readCalendar(text: string, lang: Lang): CalendarName[] {
-  const known = names.get(lang) ?? namesOf(lang);
-  names.set(lang, known);
+  const calendar = calendars.get(lang) ?? calendarOf(lang);
+  calendars.set(lang, calendar);
   const folded = foldWord(text);
-  return known.flatMap(({ pattern, name }) => {
-    const found = pattern.exec(folded);
-    if (!found) return [];
+  return [...folded.matchAll(calendar.pattern)].flatMap((found) => {
+    const name = calendar.names[found.indexOf(found[0], 1) - 1]?.name;
+    if (!name) return [];
     const around = folded.slice(Math.max(0, found.index - 6), found.index + found[0].length + 3);
     const isOrdinal = lang === 'pt' && name.unit === 'weekday' && name.value <= 5 && !found[0].includes('-');
     const isClear = !isOrdinal && (!AMBIGUOUS.test(found[0]) || (name.unit === 'month' && /\p{Nd}/u.test(around)));

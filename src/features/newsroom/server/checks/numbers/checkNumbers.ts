@@ -49,7 +49,8 @@ function givenValues({ text, lang }: Passage): Set<number> {
       ];
     }),
   );
-  return new Set([...values, ...(HALF.test(text) ? [0.5, 30, 50] : [])]);
+  // Arabic says "two" with an ending.
+  return new Set([...values, ...(lang === 'ar' ? [2] : []), ...(HALF.test(text) ? [0.5, 30, 50] : [])]);
 }
 
 function isRounded(value: number, exact: number): boolean {
