@@ -1,8 +1,9 @@
+import { publishVersion } from '../src/features/newsroom/server/publishVersion';
 import { withdrawStory } from '../src/features/newsroom/server/withdrawStory';
 import { axeViolations, describeInBrowser } from './support/device';
 import { eventually } from './support/eventually';
 import { button, openStory, RAIN, setUpReaderSuite, word } from './support/reader';
-import { publishStory } from './support/stories';
+import { addGlossary, publishStory } from './support/stories';
 import { installVoices } from './support/voices';
 
 const EMPTY_TODAY = 'No articles yet today — check back soon';
@@ -31,6 +32,25 @@ describeInBrowser('Today, Archive and offline reading', () => {
     await page.getByText(EMPTY_TODAY).waitFor();
     await page.goto(address);
     await page.getByText('This story is no longer available').waitFor();
+  });
+
+  test('a level and a glossary that were not ready arrive with a refresh', async () => {
+    const { id, versions } = await publish('Noticia de hoy', { glossedIn: null });
+    const page = await suite.open({ prepare: (blank) => blank.route('**/lookup?*', (route) => route.abort()) });
+    await page.getByText('Es una noticia.').waitFor();
+    await addGlossary(suite.server.db, versions.es.beginner, 'en');
+    await publishVersion(
+      suite.server.db,
+      { storyId: id, lang: 'es', level: 'advanced' },
+      { title: 'Crónica', paragraphs: ['Es una primicia.'] },
+    );
+    await button(page, 'Refresh').click();
+    await openStory(page, 'Noticia de hoy');
+    await word(page, 'noticia').click();
+    await page.getByText('meaning of noticia').waitFor();
+    await page.getByRole('radio', { name: 'Advanced' }).click();
+    await word(page, 'primicia').waitFor();
+    expect(await page.getByRole('dialog').count()).toBe(0);
   });
 
   test('Archive groups past stories by date and pages back; an old story opens, also after a reload', async () => {

@@ -44,6 +44,7 @@ describeInBrowser('the word sheet', () => {
     await publishStory(suite.server.db, BENCHES, { define: () => 'bench' });
     const page = await suite.open();
     await openStory(page, 'Un banco cierra');
+    await page.getByText('Tap any word to see what it means.').waitFor();
     await save(page, word(paragraph(page, -1), 'banco'));
     expect(await button(page, 'Add this meaning').count()).toBe(0);
     await button(page, 'Back').click();
@@ -51,6 +52,7 @@ describeInBrowser('the word sheet', () => {
     await openStory(page, 'Un parque nuevo');
     await eventually(async () => expect(await styleOf(word(page, 'bancos'), 'textDecorationLine')).toBe('underline'));
     expect(await styleOf(word(page, 'madera'), 'textDecorationLine')).toBe('none');
+    expect(await page.getByText('Tap any word').count()).toBe(0);
     await word(page, 'bancos').click();
     await button(page, 'In deck').waitFor();
     expect(await button(page, 'Save').count()).toBe(0);
@@ -103,6 +105,25 @@ describeInBrowser('the word sheet', () => {
       await page.keyboard.press('Escape');
       await page.getByRole('dialog').waitFor({ state: 'detached' });
     }
+  });
+
+  test('the sheet follows a tap on the next word, and closes when dragged down or on a tap beside the text', async () => {
+    await publishStory(suite.server.db, BENCHES);
+    const page = await suite.open();
+    const sheet = page.getByRole('dialog');
+    await openStory(page, 'Un parque nuevo');
+    await word(page, 'bancos').click();
+    await word(page, 'madera').click();
+    await sheet.getByText('meaning of madera').waitFor();
+    const { y } = await sheet.boundingBox();
+    await page.mouse.move(200, y + 10);
+    await page.mouse.down();
+    await page.mouse.move(200, y + 120, { steps: 4 });
+    await page.mouse.up();
+    await sheet.waitFor({ state: 'detached' });
+    await word(page, 'bancos').click();
+    await page.mouse.click(8, 120);
+    await sheet.waitFor({ state: 'detached' });
   });
 
   test('a word can be looked up with the keyboard alone', async () => {

@@ -5,7 +5,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/app/components/Button';
 import { OfflineBanner } from '../../../shared/app/components/OfflineBanner';
 import { Screen } from '../../../shared/app/components/Screen';
-import { StateView } from '../../../shared/app/components/StateView';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { storyMessages } from '../../../shared/app/i18n/messages/stories';
 import { useServices } from '../../../shared/app/store/services';
@@ -13,7 +12,7 @@ import { useTheme } from '../../../shared/app/theme/theme';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import { useProfile } from '../../account/app/profileState';
 import { Masthead } from './Masthead';
-import { SectionHeading } from './SectionHeading';
+import { NoEdition } from './NoEdition';
 import { StoriesUnavailable } from './StoriesUnavailable';
 import { StoryRow } from './StoryRow';
 import { useLatestStories } from './useLatestStories';
@@ -42,12 +41,7 @@ export function TodayScreen({ glance }: { glance: ReactNode }): ReactElement {
       <Masthead nowMs={db.nowMs()} studyLang={studyLang} refreshing={refreshing} onRefresh={refresh} />
       {glance}
       {status !== 'ready' && <StoriesUnavailable latest={latest} />}
-      {status === 'ready' && !hasEdition && (
-        <StateView icon="newspaper-outline" title={t(storyMessages.noneToday)}>
-          <Button kind="secondary" label={t(storyMessages.openArchive)} onPress={openArchive} />
-        </StateView>
-      )}
-      {!hasEdition && past.length > 0 && <SectionHeading title={t(storyMessages.latest)} />}
+      {status === 'ready' && !hasEdition && <NoEdition aboveStories={past.length > 0} onOpenArchive={openArchive} />}
     </>
   );
   const footer = (hasMore || (hasEdition && past.length > 0)) && (

@@ -12,6 +12,7 @@ import {
 } from './storyDownloads';
 
 const versionTag = (id: string) => ({ type: 'stories', id }) as const;
+export const MISSING_PARTS_TAG = { type: 'server', id: 'missing parts' } as const;
 
 // Screens show what is on the device. The downloads only fill it, so online and offline are one path.
 export const storyQueries = queries.injectEndpoints({
@@ -43,7 +44,7 @@ export const storyQueries = queries.injectEndpoints({
         const outcome = await run((services) => downloadVersions(services, order, onChanged));
         return outcome as { data: VersionDelivery } | { error: QueryFailure };
       },
-      providesTags: ['server', 'stories'],
+      providesTags: [MISSING_PARTS_TAG, 'stories'],
       keepUnusedDataFor: 0,
     }),
 

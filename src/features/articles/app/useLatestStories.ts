@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { useServices } from '../../../shared/app/store/services';
 import type { Lang } from '../../../shared/model/languages';
 import { splitEdition } from '../model/edition';
 import type { Story } from '../model/story';
-import { storyQueries } from './storyQueries';
+import { MISSING_PARTS_TAG, storyQueries } from './storyQueries';
 
 export interface LatestStories {
   /** `failed` means that there is nothing on the device either. */
@@ -17,6 +18,7 @@ export interface LatestStories {
 
 export function useLatestStories(lang: Lang): LatestStories {
   const { db } = useServices();
+  const dispatch = useDispatch();
   const { currentData: page, isError: unreadable } = storyQueries.useLatestStoriesQuery(lang);
   // Each download, also one that fails, is an occasion to look at the clock.
   const { isError, refetch } = storyQueries.useLatestStoriesDownloadQuery(lang);
@@ -31,6 +33,6 @@ export function useLatestStories(lang: Lang): LatestStories {
     edition,
     past,
     hasMore: page?.hasMore ?? false,
-    refresh: refetch,
+    refresh: () => refetch().then(() => dispatch(storyQueries.util.invalidateTags([MISSING_PARTS_TAG]))),
   };
 }

@@ -12,7 +12,7 @@ export interface Engraving {
   spot: Point;
 }
 
-const { PI, sin, cos, exp } = Math;
+const { PI, sin, cos, tan, asin, exp, min } = Math;
 
 const times = <Item>(count: number, make: (index: number) => Item): Item[] =>
   Array.from({ length: count }, (_, index) => make(index));
@@ -31,11 +31,13 @@ function globe(turn: number): Engraving {
   const meridians = hatching(30, (at) =>
     curve(12, (share) => on(((at + turn) / 30 - 0.5) * PI * 1.1, 0.3 + share * 1.27)),
   );
-  const parallels = hatching(12, (at) => curve(24, (share) => on((share - 0.5) * PI * 1.1, 0.4 + at * 0.1)));
+  const parallel = (latitude: number): string => {
+    const inSight = PI + 2 * asin(min(1, tan(latitude) * tan(0.3)));
+    return curve(40, (share) => on((share - 0.5) * inSight, latitude));
+  };
+  const parallels = hatching(12, (at) => parallel(0.4 + at * 0.1));
   const horizon = curve(40, (share) => [180 + 215 * cos(PI * share), 232 - 215 * sin(PI * share)]);
-  const [longitude, latitude] = [turn - 0.3, 0.9];
-  const bold = curve(40, (share) => on((share - 0.5) * PI * 1.2, latitude));
-  return { fine: meridians + parallels + horizon, bold, spot: on(longitude, latitude) };
+  return { fine: meridians + parallels + horizon, bold: parallel(1), spot: on(2 * turn - 1, 1) };
 }
 
 function orbits(turn: number): Engraving {

@@ -25,7 +25,7 @@ beforeEach(async () => {
   speech.voices = [{ identifier: 's', language: 'es-ES' }];
   await listVoices();
   events = { onChange: (changed) => (state = changed), onFinished: jest.fn(), onFailed: jest.fn() };
-  narration = createNarration(events);
+  narration = createNarration(events, 1);
 });
 afterEach(() => {
   narration.stop();

@@ -12,7 +12,7 @@ export interface NarrationState {
   place: SentencePlace | null;
 }
 
-export const SILENT: NarrationState = { playing: false, speed: 1, place: null };
+export const silentAt = (speed: Speed): NarrationState => ({ playing: false, speed, place: null });
 
 export interface NarrationEvents {
   onChange(state: NarrationState): void;
@@ -31,8 +31,8 @@ export interface Narration {
 }
 
 /** Reads a version aloud from its file, and goes on in the device's voice if that fails. */
-export function createNarration(events: NarrationEvents): Narration {
-  let state = SILENT;
+export function createNarration(events: NarrationEvents, initialSpeed: Speed): Narration {
+  let state = silentAt(initialSpeed);
   let track: Track | undefined;
 
   function update(change: Partial<NarrationState>): void {

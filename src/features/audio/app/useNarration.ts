@@ -7,7 +7,7 @@ import { useServices } from '../../../shared/app/store/services';
 import type { Version } from '../../articles/model/version';
 import type { SentencePlace, Speed } from '../model/script';
 import { useHasVoice } from './deviceVoice';
-import { createNarration, SILENT, type NarrationState } from './narration';
+import { createNarration, silentAt, type NarrationState } from './narration';
 import { useStopOnLeaving } from './useStopOnLeaving';
 
 export interface NarrationControls extends NarrationState {
@@ -17,6 +17,9 @@ export interface NarrationControls extends NarrationState {
   pause(): void;
   setSpeed(speed: Speed): void;
 }
+
+/** Carries over to the next story. */
+let chosenSpeed: Speed = 1;
 
 /** Reads `version` aloud until it is replaced or the learner leaves. */
 export function useNarration(version: Version, onFinished: () => void): NarrationControls {
@@ -30,13 +33,16 @@ export function useNarration(version: Version, onFinished: () => void): Narratio
   const latest = useRef(listeners);
   useLayoutEffect(() => void (latest.current = listeners));
 
-  const [state, setState] = useState(SILENT);
+  const [state, setState] = useState(silentAt(chosenSpeed));
   const [narration] = useState(() =>
-    createNarration({
-      onChange: setState,
-      onFinished: () => latest.current.onFinished(),
-      onFailed: () => latest.current.onFailed(),
-    }),
+    createNarration(
+      {
+        onChange: setState,
+        onFinished: () => latest.current.onFinished(),
+        onFailed: () => latest.current.onFailed(),
+      },
+      chosenSpeed,
+    ),
   );
   useStopOnLeaving(narration.stop);
   useEffect(() => narration.stop, [narration, version.id]);
@@ -47,7 +53,7 @@ export function useNarration(version: Version, onFinished: () => void): Narratio
       available: hasVoice || fileUrl !== null || state.playing || state.place !== null,
       play: (from) => narration.play(version, fileUrl, from),
       pause: narration.pause,
-      setSpeed: narration.setSpeed,
+      setSpeed: (speed) => narration.setSpeed((chosenSpeed = speed)),
     }),
     [state, hasVoice, fileUrl, narration, version],
   );

@@ -10,7 +10,7 @@ import type { Story } from '../../articles/model/story';
 import type { Version } from '../../articles/model/version';
 import { useNarration } from '../../audio/app/useNarration';
 import { sentenceOf, type SentencePlace } from '../../audio/model/script';
-import { PANEL_SHARE } from '../../words/app/BottomPanel';
+import { NO_FOCUS_RING, PANEL_SHARE } from '../../words/app/BottomPanel';
 import type { SavedWords } from '../../words/app/useSavedWords';
 import { WordPicker } from '../../words/app/WordPicker';
 import { WordSheet } from '../../words/app/WordSheet';
@@ -30,7 +30,8 @@ interface ArticleProps {
   firstParagraph: number;
 }
 
-function useFollowing(version: Version, spoken: SentencePlace | null, viewport: Viewport): void {
+/** Keeps the sentence being spoken in view, also when translations push it away. */
+function useFollowing(version: Version, spoken: SentencePlace | null, translated: boolean, viewport: Viewport): void {
   const animated = !useReducedMotion();
   useEffect(() => {
     if (!spoken) return;
@@ -38,7 +39,7 @@ function useFollowing(version: Version, spoken: SentencePlace | null, viewport: 
     const [start, end] = sentences[spoken.sentence] ?? [0, text.length];
     const extent = viewport.extentOf(spoken.paragraph, start / text.length, end / text.length);
     if (extent) viewport.reveal(extent, { ahead: true, animated });
-  }, [version, spoken, viewport, animated]);
+  }, [version, spoken, translated, viewport, animated]);
 }
 
 /** A version to read, hear and look words up in. */
@@ -56,7 +57,7 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
   // The voice waits while the learner looks a word up.
   const { pause } = narration;
   useEffect(() => (isCovered ? pause() : undefined), [isCovered, pause]);
-  useFollowing(version, narration.playing && !isCovered ? narration.place : null, viewport);
+  useFollowing(version, narration.playing && !isCovered ? narration.place : null, translated, viewport);
 
   const translate = useCallback(
     (on: boolean) => {
@@ -91,7 +92,13 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
         scrollEventThrottle={100}
         onContentSizeChange={viewport.restorePlace}
       >
-        <Pressable ref={viewport.contentRef} accessible={false} tabIndex={-1} onPress={close} style={styles.content}>
+        <Pressable
+          ref={viewport.contentRef}
+          accessible={false}
+          tabIndex={-1}
+          onPress={close}
+          style={[styles.content, NO_FOCUS_RING]}
+        >
           <ArticleText
             {...{ story, version, saved, viewport, firstParagraph, translated }}
             showReadings={showReadings && !writesSpaces(version.lang)}
@@ -135,5 +142,5 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  content: { padding: SPACE.page, paddingBottom: SPACE.xl, cursor: 'auto', outlineWidth: 0 },
+  content: { padding: SPACE.page, paddingBottom: SPACE.xl, cursor: 'auto' },
 });

@@ -21,10 +21,7 @@ export function ReadAsOne({ text, lang, isHeadline, onLookUp, children }: ReadAs
       role={isHeadline ? 'heading' : undefined}
       aria-label={text}
       accessibilityLanguage={lang}
-      accessibilityActions={[
-        { name: 'activate', label },
-        { name: 'lookUp', label },
-      ]}
+      accessibilityActions={[{ name: 'activate', label }]}
       onAccessibilityAction={onLookUp}
       onAccessibilityTap={onLookUp}
     >

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform, StyleSheet } from 'react-native';
 import { renderScreen } from '../../../../test/phone/renderScreen';
 import { completed, storyOf, versionOf } from '../../../../test/reader/versions';
@@ -12,7 +12,7 @@ import { ReaderScreen } from './ReaderScreen';
 
 const RAIN = completed(versionOf(['Lluvia', 'Los ríos crecen.'], { known: { ríos: { lemma: 'río' } } }));
 // A paragraph is one text to screen readers, so its words are hidden from them.
-const drawn = (text) => screen.getByText(text, { includeHiddenElements: true });
+const drawn = (text) => within(screen.getByTestId('paragraph-0')).getByText(text, { includeHiddenElements: true });
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
 const tap = (text) => fireEvent.press(drawn(text), { nativeEvent: { pageY: 200 } });
 

@@ -51,12 +51,12 @@ function Cells({
 }: FlowProps): ReactElement {
   const styles = useStyles();
   const type = typography(variant, lang, sizePt);
-  const baseStyle = [type, styles.base, showReadings && { lineHeight: sizePt * 1.5 }];
+  const baseStyle = [type, styles.base, showReadings && { lineHeight: sizePt * 1.35 }];
   const readingStyle = [
-    type,
+    typography('body', lang),
     styles.reading,
     {
-      fontSize: sizePt * (variant === 'headline' ? READING.headlineSize : READING.size),
+      fontSize: sizePt * READING.size[variant],
       lineHeight: sizePt * READING.line,
     },
   ];
@@ -69,7 +69,7 @@ function Cells({
         onPress={pressOf(piece)}
         style={[
           styles.cell,
-          showReadings && { minHeight: sizePt * (1.5 + READING.line) },
+          showReadings && { minHeight: sizePt * READING.leading[variant] },
           sentence === spokenSentence && styles.spoken,
         ]}
       >
@@ -115,5 +115,5 @@ const useStyles = themedStyles((colors) => ({
   cell: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-end' },
   part: { flexShrink: 1, alignItems: 'center' },
   base: { flexShrink: 1, color: colors.ink },
-  reading: { paddingHorizontal: 1, fontWeight: '400', color: colors.muted },
+  reading: { paddingHorizontal: 1, color: colors.muted },
 }));

@@ -11,13 +11,12 @@ export function WordFlow(props: WordFlowProps): ReactElement {
   const { paragraph, lang, variant, sizePt, showReadings, saved, tapped, spokenSentence, onWordPress } = props;
   const { colors } = useTheme();
   const sentences = useMemo(() => piecesOf(paragraph), [paragraph]);
-  const isHeadline = variant === 'headline';
   const variables = {
     '--on-accent': colors.onAccent,
     '--accent-wash': colors.accentWash,
     '--highlight': colors.highlight,
     '--muted': colors.muted,
-    '--reading-font': `400 ${isHeadline ? READING.headlineSize : READING.size}em ${fontFamilyFor(lang, 'sans')}`,
+    '--reading-font': `400 ${READING.size[variant]}em ${fontFamilyFor(lang, 'sans')}`,
   };
 
   function press(event: MouseEvent): void {
@@ -59,8 +58,8 @@ export function WordFlow(props: WordFlowProps): ReactElement {
       lang={lang}
       variant={variant}
       sizePt={sizePt}
-      heading={isHeadline ? 1 : undefined}
-      style={showReadings && { lineHeight: Math.round(sizePt * (isHeadline ? 1.8 : 2.3)) }}
+      heading={variant === 'headline' ? 1 : undefined}
+      style={showReadings && { lineHeight: Math.round(sizePt * READING.leading[variant]) }}
     >
       <span
         onClick={press}

@@ -8,8 +8,8 @@ export interface Extent {
   bottom: number;
 }
 
-/** A reading's size and its line, as shares of the text's size. */
-export const READING = { size: 0.52, headlineSize: 0.4, line: 0.7 };
+/** A reading's size, its own line, and the line of a text that has readings, as shares of the text's size. */
+export const READING = { size: { headline: 0.4, reading: 0.52 }, line: 0.62, leading: { headline: 1.9, reading: 2.3 } };
 
 export interface WordFlowProps {
   paragraph: Paragraph;

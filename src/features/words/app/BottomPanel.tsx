@@ -14,6 +14,9 @@ import { usePanelMotion } from './usePanelMotion';
 /** The most of the reading area that a panel covers. */
 export const PANEL_SHARE = 0.68;
 
+/** For what holds the focus without being a control. Only an inline style beats the page's ring. */
+export const NO_FOCUS_RING = { outlineWidth: 0 };
+
 export interface PanelEvents {
   onClose: () => void;
   onHeight?: (height: number) => void;
@@ -57,7 +60,12 @@ export function BottomPanel({
     >
       <View style={styles.head} {...motion.handlers}>
         <View style={styles.grabber} />
-        <View ref={titleRef} accessible tabIndex={Platform.OS === 'web' ? -1 : undefined} style={styles.title}>
+        <View
+          ref={titleRef}
+          accessible
+          tabIndex={Platform.OS === 'web' ? -1 : undefined}
+          style={[styles.title, NO_FOCUS_RING]}
+        >
           {title}
         </View>
         {shown && action}
@@ -109,7 +117,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.rule,
   },
-  title: { flex: 1, alignSelf: 'center', alignItems: 'flex-start', outlineWidth: 0 },
+  title: { flex: 1, alignSelf: 'center', alignItems: 'flex-start' },
   footer: { minHeight: 52, paddingHorizontal: SPACE.page, paddingTop: SPACE.xs, gap: SPACE.sm },
   body: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.md, gap: SPACE.md },
 }));

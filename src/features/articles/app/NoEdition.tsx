@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../shared/app/components/AppText';
+import { Button } from '../../../shared/app/components/Button';
+import { StateView } from '../../../shared/app/components/StateView';
+import { useI18n } from '../../../shared/app/i18n/i18n';
+import { storyMessages } from '../../../shared/app/i18n/messages/stories';
+import { themedStyles } from '../../../shared/app/theme/theme';
+import { RADIUS, SPACE } from '../../../shared/app/theme/tokens';
+import { SectionHeading } from './SectionHeading';
+
+/** Today's empty state. Above earlier stories it is brief, so that they are in sight. */
+export function NoEdition({
+  aboveStories,
+  onOpenArchive,
+}: {
+  aboveStories: boolean;
+  onOpenArchive: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const archive = { label: t(storyMessages.openArchive), onPress: onOpenArchive };
+  if (!aboveStories) {
+    return (
+      <StateView icon="newspaper-outline" title={t(storyMessages.noneToday)}>
+        <Button kind="secondary" {...archive} />
+      </StateView>
+    );
+  }
+  return (
+    <>
+      <View style={styles.note}>
+        <AppText variant="title" sizePt={16} style={styles.text}>
+          {t(storyMessages.noneToday)}
+        </AppText>
+        <Button kind="plain" {...archive} style={styles.action} />
+      </View>
+      <SectionHeading title={t(storyMessages.latest)} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.page,
+    marginTop: SPACE.lg,
+    paddingVertical: SPACE.md,
+    paddingStart: SPACE.lg,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.sunken,
+  },
+  text: { flex: 1 },
+  action: { maxWidth: '42%' },
+}));
