@@ -41,16 +41,23 @@ const urlOf = (file) => `/${path.relative(outdir, file).replaceAll(path.sep, '/'
 const outputOf = ({ metafile }, entry) =>
   Object.entries(metafile.outputs).find(([, { entryPoint }]) => entryPoint === entry);
 
-/** expo-sqlite names its worker in a way that only Metro resolves. */
-const sqliteWorkerAt = (url) => ({
-  name: 'sqlite-worker',
+/** Replaces one piece of a package's file, and fails the build once an upgrade has changed that piece. */
+const patch = (filter, piece, replacement) => ({
+  name: 'patch',
   setup({ onLoad }) {
-    onLoad({ filter: /expo-sqlite[\\/]web[\\/]SQLiteModule\.ts$/ }, async ({ path: file }) => ({
-      contents: (await readFile(file, 'utf8')).replace("'./worker'", JSON.stringify(url)),
-      loader: 'ts',
-    }));
+    onLoad({ filter }, async ({ path: file }) => {
+      const source = await readFile(file, 'utf8');
+      if (!source.includes(piece)) throw new Error(`${file} no longer holds ${piece}`);
+      return { contents: source.replace(piece, replacement), loader: 'default' };
+    });
   },
 });
+
+/** expo-sqlite names its worker in a way that only Metro resolves. */
+const sqliteWorkerAt = (url) => patch(/expo-sqlite.web.SQLiteModule\.ts$/, "'./worker'", JSON.stringify(url));
+
+/** react-native-web forgets that a language is left to right, and makes an Intl.Locale for every text. */
+const rememberDirections = patch(/useLocale.isLocaleRTL\.js$/, 'if (cachedRTL)', 'if (cachedRTL !== undefined)');
 
 /** expo-font imports this for server rendering, which we never do. */
 const withoutAsyncHooks = {
@@ -67,7 +74,7 @@ const app = await build({
   entryPoints: { app: 'index.ts', styles: 'web/styles.css' },
   format: 'esm',
   splitting: true,
-  plugins: [withoutAsyncHooks, sqliteWorkerAt(urlOf(outputOf(worker, SQLITE_WORKER)[0]))],
+  plugins: [withoutAsyncHooks, rememberDirections, sqliteWorkerAt(urlOf(outputOf(worker, SQLITE_WORKER)[0]))],
 });
 
 const [appFile, { imports }] = outputOf(app, 'index.ts');
