@@ -3,7 +3,7 @@ import { BackHandler, Linking, Platform, StyleSheet } from 'react-native';
 import { renderScreen } from '../../../../test/phone/renderScreen';
 import { completed, storyOf, versionOf } from '../../../../test/reader/versions';
 import { wordToSave } from '../../../../test/sync/words';
-import { PALETTES } from '../../../shared/app/theme/tokens';
+import { MOTION_MS, PALETTES } from '../../../shared/app/theme/tokens';
 import { storeStoryPage, storeVersion } from '../../articles/app/storyCache';
 import { useLatestStories } from '../../articles/app/useLatestStories';
 import { selectCards } from '../../deck/app/cardTable';
@@ -15,6 +15,9 @@ const RAIN = completed(versionOf(['Lluvia', 'Los ríos crecen.'], { known: { rí
 const drawn = (text) => within(screen.getByTestId('paragraph-0')).getByText(text, { includeHiddenElements: true });
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
 const tap = (text) => fireEvent.press(drawn(text), { nativeEvent: { pageY: 200 } });
+
+// The sheet's entrance must not outlive the test environment.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, MOTION_MS)));
 
 function InShell({ lang }) {
   useLatestStories(lang);
