@@ -184,7 +184,7 @@ describeInBrowser('Review, Deck and Progress', () => {
     await button(page, 'Good').click();
     await check('caught up', heading('All caught up'));
     await tab(page, 'Progress').click();
-    await check('progress', page.locator('svg').first());
+    await check('progress', page.getByRole('img', { name: 'Reviews in' }).getByText('0', { exact: true }));
     await button(page, 'Settings').click();
     await check('settings', heading('Settings'));
     await button(page, 'Study language').click();

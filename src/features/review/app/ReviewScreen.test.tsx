@@ -50,3 +50,19 @@ test('the flipped card stays in front when another becomes due before it', async
   await press(/Good/);
   await word('dos');
 });
+
+test('undo shows the card again at once, however slow the database is', async () => {
+  const { db } = await openReview('uno', 'dos');
+  await press(/Show answer/);
+  await press(/Good/);
+  await screen.findByText(/1 review today/);
+  let release;
+  void db.write(() => new Promise((resolve) => (release = resolve)));
+  await press(/Undo last rating/);
+  expect(screen.getByRole('heading', { name: /uno/ })).toBeOnTheScreen();
+  expect(screen.getByText(/2 cards due/)).toBeOnTheScreen();
+  await act(async () => release());
+  await press(/Show answer/);
+  await press(/Easy/);
+  await word('dos');
+});

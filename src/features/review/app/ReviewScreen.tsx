@@ -52,7 +52,7 @@ function Session({ stored }: { stored: Queue }): ReactElement {
         {card && <Flashcard card={card} flipped={flipped} onFlip={flip} />}
         {card && (flipped ? <RatingButtons card={card} onRate={rate} /> : <FlipButton onFlip={flip} />)}
         {/* The next due time is known only once the last rating is stored. */}
-        {stored.dueCount === 0 && (
+        {!card && stored.dueCount === 0 && (
           <ScrollView contentContainerStyle={styles.fills}>
             <CaughtUp queue={stored} />
           </ScrollView>

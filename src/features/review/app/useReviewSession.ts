@@ -4,7 +4,7 @@ import { useI18n } from '../../../shared/app/i18n/i18n';
 import { commonMessages } from '../../../shared/app/i18n/messages/common';
 import { useServices } from '../../../shared/app/store/services';
 import type { Card } from '../../deck/model/card';
-import { turnOf, withoutTurns, type Queue } from '../model/queue';
+import { holdsTurn, turnOf, withoutTurns, withReturned, type Queue } from '../model/queue';
 import type { Rating } from '../model/reviewLog';
 import { rateCard, undoRating, type Review } from './reviewWrites';
 
@@ -18,13 +18,20 @@ export interface ReviewSession {
   undo: (() => void) | undefined;
 }
 
+interface LastRating {
+  card: Card;
+  written: Promise<Review>;
+}
+
 interface SessionState {
   /** Rated here, though the stored queue may not show it yet. */
   ratedTurns: string[];
   /** Stays in front, even when another card becomes due before it. */
   shownTurn?: string;
   flippedTurn?: string;
-  last?: { turn: string; written: Promise<Review> };
+  last?: LastRating;
+  /** Its rating was taken back here, though the stored queue may not show it yet. */
+  returning?: { card: Card; written: boolean };
 }
 
 /** Works through the stored queue. The next card appears at once; the rating is written behind it. */
@@ -33,14 +40,22 @@ export function useReviewSession(stored: Queue): ReviewSession {
   const { t } = useI18n();
   const toast = useToast();
   const [state, setState] = useState<SessionState>({ ratedTurns: [] });
-  const queue = withoutTurns(stored, state.ratedTurns);
+  const unrated = withoutTurns(stored, state.ratedTurns);
+  const queue = state.returning ? withReturned(unrated, state.returning.card) : unrated;
   const card = queue.cards.find((queued) => turnOf(queued) === state.shownTurn) ?? queue.cards[0];
   const turn = card && turnOf(card);
   const flipped = turn !== undefined && turn === state.flippedTurn;
 
+  const { last, returning } = state;
+  if (returning?.written && holdsTurn(stored, turnOf(returning.card))) setState({ ...state, returning: undefined });
+
   const reportFailure = (): void => toast({ text: t(commonMessages.saveFailed) });
-  const bringBack = (back: string): void =>
-    setState(({ ratedTurns }) => ({ ratedTurns: ratedTurns.filter((rated) => rated !== back), shownTurn: back }));
+  const bringBack = (back: Card, returning?: SessionState['returning']): void =>
+    setState(({ ratedTurns }) => ({
+      ratedTurns: ratedTurns.filter((rated) => rated !== turnOf(back)),
+      shownTurn: turnOf(back),
+      returning,
+    }));
 
   function rate(rating: Rating): void {
     if (!card || !flipped) return;
@@ -49,21 +64,22 @@ export function useReviewSession(stored: Queue): ReviewSession {
     setState({
       ratedTurns: [turn, ...stored.cards.map(turnOf).filter((queued) => !waitingTurns.includes(queued))],
       shownTurn: waitingTurns.find((queued) => queued !== turn),
-      last: { turn, written },
+      last: { card, written },
     });
     written.catch(() => {
-      bringBack(turn);
+      bringBack(card);
       reportFailure();
     });
   }
 
-  const { last } = state;
-  const undo =
-    last &&
-    ((): void => {
-      bringBack(last.turn);
-      last.written.then(({ log }) => undoRating(db, log)).catch(reportFailure);
-    });
+  async function takeBack({ card: rated, written }: LastRating): Promise<void> {
+    const pending = { card: rated, written: false };
+    bringBack(rated, pending);
+    const undone = await written.then(({ log }) => undoRating(db, log)).catch(reportFailure);
+    const settled = undone && !undone.deleted ? { card: undone, written: true } : undefined;
+    setState((now) => (now.returning === pending ? { ...now, returning: settled } : now));
+  }
 
+  const undo = last && ((): void => void takeBack(last));
   return { queue, card, flipped, flip: () => setState({ ...state, shownTurn: turn, flippedTurn: turn }), rate, undo };
 }

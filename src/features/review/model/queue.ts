@@ -53,3 +53,12 @@ export function withoutTurns(queue: Queue, turns: readonly string[]): Queue {
   const taken = queue.cards.length - cards.length;
   return { ...queue, cards, dueCount: queue.dueCount - taken, reviewedToday: queue.reviewedToday + taken };
 }
+
+export const holdsTurn = (queue: Queue, turn: string): boolean => queue.cards.some((card) => turnOf(card) === turn);
+
+/** The queue as it will be once this card's rating has been taken back. */
+export function withReturned(queue: Queue, card: Card): Queue {
+  if (holdsTurn(queue, turnOf(card))) return queue;
+  const reviewedToday = Math.max(0, queue.reviewedToday - 1);
+  return { ...queue, cards: [card, ...queue.cards], dueCount: queue.dueCount + 1, reviewedToday };
+}
