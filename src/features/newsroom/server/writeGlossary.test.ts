@@ -69,6 +69,15 @@ describeOnEachEngine('Glossaries', (engine) => {
     expect((await banks())[0].sense.example).toContain('bank');
   });
 
+  test("refuse an example taken from any of the word's sentences", async () => {
+    const senses = [{ definition: 'banco', example: 'A local bank lent most of the money.', uses: [] }];
+    answerWords((word, { feedback }) => (word.lemma === 'bank' && !feedback ? { ...word, senses } : word));
+    await newsroom.publish(LIBRARY_STORY);
+    expect(glossaryCalls().map(({ feedback }) => feedback)).toContainEqual(
+      expect.stringMatching(/taken from the story/),
+    );
+  });
+
   test('leave a gap for a word that keeps failing, and give it up after three runs', async () => {
     answerWords((word) => (word.lemma === 'bank' ? [] : word));
     await newsroom.publish(LIBRARY_STORY);

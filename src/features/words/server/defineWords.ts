@@ -65,9 +65,11 @@ export async function defineWords(
   const lastAttempt = (earlier?.attempt ?? 0) + ATTEMPTS_A_WORD;
 
   async function accept(word: Word, meanings: Meaning[]): Promise<Rejection | null> {
-    const entries = meanings.flatMap(({ sense, uses }) =>
-      uses.slice(0, 1).map(({ surface, sentence }) => ({ lemma: word.lemma, surface, sentence, ...sense })),
-    );
+    const entries = meanings.flatMap(({ sense, uses }) => {
+      // The checks see one sentence, so it must be the one that the example was copied from, if any.
+      const use = word.uses.find(({ sentence }) => sentence.includes(sense.example.slice(0, -1))) ?? uses[0];
+      return use ? { lemma: word.lemma, surface: use.surface, sentence: use.sentence, ...sense } : [];
+    });
     const rejection = (await checkGlossary({ ...languages, entries })).find(Boolean);
     if (rejection) return rejection;
     for (const { sense, uses } of meanings) for (const use of uses) senses.set(use, sense);
