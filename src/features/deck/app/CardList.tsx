@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement, type Ref } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '../../../shared/app/components/Button';
 import { StateView } from '../../../shared/app/components/StateView';
 import { useI18n } from '../../../shared/app/i18n/i18n';
@@ -18,6 +19,8 @@ interface CardListProps {
 const KEEP_OFFSET = { disabled: true };
 /** Every row beyond the screen is drawn again at each keystroke. */
 const DRAWN_AHEAD = 100;
+/** A browser takes any scrolling for a drag, and would leave the search field when the list returns to its top. */
+const ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export const CardList = memo(function CardList({ ref, cards, onEndReached, onShowAll }: CardListProps): ReactElement {
   const { t } = useI18n();
@@ -34,7 +37,7 @@ export const CardList = memo(function CardList({ ref, cards, onEndReached, onSho
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={ON_SCROLL}
       ListEmptyComponent={
         <StateView icon="search" title={t(deckMessages.noMatchTitle)} body={t(deckMessages.noMatchBody)}>
           <Button kind="secondary" label={t(deckMessages.showAll)} onPress={onShowAll} />

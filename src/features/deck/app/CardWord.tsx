@@ -9,17 +9,17 @@ import { writesSpaces } from '../../../shared/model/languages';
 import type { Card } from '../model/card';
 
 const SCALE = 1.9;
-const SMALLEST_PT = 16;
 const MARGINS = 88;
 const LETTER_WIDTH_EM = 0.58;
 
-/** As large as it can be without breaking in the middle. */
+/** As large as it can be without breaking in the middle, but never below the chosen text size. */
 export function CardWord({ card, centred }: { card: Card; centred?: boolean }): ReactElement {
+  const { readingSizePt } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const letters = Math.max(...card.lemma.split(' ').map(({ length }) => length));
   const widthEm = letters * (writesSpaces(card.lang) ? LETTER_WIDTH_EM : 1) * fontScale;
-  const fittingPt = Math.max(SMALLEST_PT, (Math.min(width, COLUMN_WIDTH) - MARGINS) / widthEm);
-  const sizePt = Math.floor(Math.min(useTheme().readingSizePt * SCALE, fittingPt));
+  const fittingPt = Math.max(readingSizePt, (Math.min(width, COLUMN_WIDTH) - MARGINS) / widthEm);
+  const sizePt = Math.floor(Math.min(readingSizePt * SCALE, fittingPt));
   return (
     <AppText heading={2} variant="headline" sizePt={sizePt} lang={card.lang} centred={centred} style={styles.word}>
       {card.lemma}

@@ -65,12 +65,13 @@ const useStyles = themedStyles((colors) => ({
   line: { minHeight: TOUCH_TARGET + 1, flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.rule },
   divider: { width: 1, marginVertical: SPACE.md, backgroundColor: colors.rule },
   glance: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 6,
   },
   text: { flexShrink: 1 },
 }));
