@@ -11,7 +11,7 @@ for package in dictionary-es@4.0.0 spanish-verbs@3.4.0 dictionary-pt@4.0.0 germa
 done
 
 # Debian's builds keep the parts of speech, which npm's leave out.
-apt-get download hunspell-fr-comprehensive hunspell-ar
+apt-get download hunspell-fr-comprehensive hunspell-pt-pt hunspell-ar
 for archive in ./*.deb; do dpkg --extract "$archive" debian; done
 
 python3 -m venv venv

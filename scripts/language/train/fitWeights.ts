@@ -6,6 +6,7 @@ import {
   pairFeatures,
   WEIGHT_COUNT,
   WEIGHT_MASK,
+  WEIGHT_SCALE,
   type Spelling,
 } from '../../../src/features/language/server/tagger/features';
 
@@ -15,11 +16,10 @@ export interface Example {
   right: boolean[][];
 }
 
-const EPOCHS = Number(process.env.EP ?? 8);
-const LEARNING_RATE = Number(process.env.LR ?? 0.08);
+const EPOCHS = 10;
+const LEARNING_RATE = 0.07;
 /** Hiding some features at each step keeps the tagger from leaning on words that it has seen. */
-const DROPOUT = Number(process.env.DO ?? 0.25);
-const STEPS_PER_UNIT = 40;
+const DROPOUT = 0.25;
 
 interface Node {
   features: number[];
@@ -121,5 +121,5 @@ export function fitWeights(examples: readonly Example[]): Int8Array {
       );
     }
   }
-  return Int8Array.from(weights, (weight) => Math.max(-127, Math.min(127, Math.round(weight * STEPS_PER_UNIT))));
+  return Int8Array.from(weights, (weight) => Math.max(-127, Math.min(127, Math.round(weight * WEIGHT_SCALE))));
 }

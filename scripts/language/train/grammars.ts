@@ -1,5 +1,5 @@
 import { arabic } from '../../../src/features/language/server/ar';
-import { german } from '../../../src/features/language/server/de';
+import { german } from '../../../src/features/language/server/de/de';
 import { spanish } from '../../../src/features/language/server/es';
 import { french } from '../../../src/features/language/server/fr';
 import { hindi } from '../../../src/features/language/server/hi';

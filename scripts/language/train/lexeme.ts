@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { posSchema, type Pos } from '../../../src/shared/model/tokens';
 
-export type Form = [text: string, inflection: string];
+/** `slot` names the forms that are about as frequent as this one, where their endings do not show it. */
+export type Form = [text: string, inflection: string, slot?: string];
 
 /** A dictionary word with all its forms. */
 export interface Lexeme {

@@ -61,16 +61,15 @@ export function lexiconRecords(lexemes: readonly Lexeme[], grammar: Grammar, lis
   const entries: (Entry & { recipe: string; isGuessable: boolean })[] = [];
   lexemes.forEach(({ lemma, pos, forms }, lexeme) => {
     const seen = new Set<string>();
-    for (const [text, inflection] of forms) {
+    for (const [text, inflection, ownSlot] of forms) {
       const key = keyOf(grammar, text);
       if (!key || seen.has(key + SEPARATOR + inflection)) continue;
       seen.add(key + SEPARATOR + inflection);
       const { cutFront, cutBack, ending } = editBetween(key, lemma.toLowerCase());
       const recipe = digit(cutFront) + digit(cutBack) + [ending, pos, inflection, ''].join(SEPARATOR);
-      const slot =
-        cutBack > 6 || cutFront + cutBack === key.length
-          ? pos + inflection
-          : `${pos}${inflection} ${key.slice(0, cutFront)} ${key.slice(key.length - cutBack)}`;
+      const isSuppletive = cutBack > 6 || cutFront + cutBack === key.length;
+      const affixes = isSuppletive ? '' : `${key.slice(0, cutFront)}-${key.slice(key.length - cutBack)}`;
+      const slot = `${pos} ${inflection} ${ownSlot ?? affixes}`;
       entries.push({ key, lexeme, slot, recipe, isGuessable: cutFront === 0 && GUESSED.test(pos) });
     }
   });
@@ -91,8 +90,10 @@ export function lexiconRecords(lexemes: readonly Lexeme[], grammar: Grammar, lis
     const most = Math.max(...merged.values());
     // Arabic stems compete with the stems of other ways to cut the word, so their rarity is on one scale.
     const scale = grammar.lang === 'ar' ? 1e8 : most;
+    // In German a capital can rule out the commoner parse, so the rarest still matter.
+    const keepsAll = grammar.lang === 'de';
     const kept = [...merged].filter(
-      ([recipe, count]) => rarityOf(count, most) <= MOST_RARITY || recipe.includes('written'),
+      ([recipe, count]) => keepsAll || rarityOf(count, most) <= MOST_RARITY || /written|\tinf\t/.test(recipe),
     );
     records.set(
       key,

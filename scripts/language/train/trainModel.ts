@@ -10,11 +10,16 @@ import { addTo } from './lexeme';
 import type { GoldSentence, GoldWord } from './treebank';
 
 const CONTENT = /^(NOUN|VERB|ADJ|ADV|PROPN|AUX)$/;
+const TAPPED = /^(NOUN|VERB|ADJ|ADV)$/;
 const SEEN_ENOUGH = 2;
+
+const isVerbParticle = ({ relation }: GoldWord) => relation === 'compound:prt';
 
 interface Aligned {
   spelling: Spelling;
   gold: GoldWord | undefined;
+  /** Known only not to be a noun, verb, adjective or adverb. */
+  isUntapped: boolean | undefined;
 }
 
 /** The treebank's word for a tappable one. Where it sees several, the content word among them stands for all. */
@@ -39,18 +44,19 @@ function align(
     spellings.set(text, spelling);
     return spelling;
   };
-  return sentences.map(({ text, words }) =>
-    readSentence(text, scanWords(text), { grammar, lexicon, describe }).map(({ spelling, word }) => ({
-      spelling,
-      gold: word && goldFor(word, words),
-    })),
-  );
+  return sentences.map(({ text, words, contentOnly }) => {
+    const places = readSentence(text, scanWords(text), { grammar, lexicon, describe });
+    return places.map(({ spelling, word }) => {
+      const isUntapped = contentOnly && word && !words.some(({ start, end }) => start < word.end && end > word.start);
+      return { spelling, gold: word && goldFor(word, words), isUntapped };
+    });
+  });
 }
 
 /** Treebanks disagree on the lemmas of function words and names, so only their tags are learnt. */
 function agreement(parse: Parse, gold: GoldWord, grammar: Grammar): number {
-  if (gold.isVerbParticle || parse.inflection === 'particle')
-    return gold.isVerbParticle && parse.inflection === 'particle' ? 3 : 0;
+  if (isVerbParticle(gold) || parse.inflection === 'particle')
+    return isVerbParticle(gold) && parse.inflection === 'particle' ? 3 : 0;
   const sameLemma = gold.pos !== 'PROPN' && keyOf(grammar, parse.lemma) === keyOf(grammar, gold.lemma);
   return (parse.pos === gold.pos ? 2 : 0) + Number(sameLemma);
 }
@@ -64,7 +70,7 @@ function findAdditions(aligned: readonly Aligned[][], grammar: Grammar, lexicon:
     if (
       !gold ||
       !pos ||
-      gold.isVerbParticle ||
+      isVerbParticle(gold) ||
       pos === 'X' ||
       /\d/.test(spelling.key) ||
       parses.some((parse) => parse.pos === pos)
@@ -73,9 +79,11 @@ function findAdditions(aligned: readonly Aligned[][], grammar: Grammar, lexicon:
     const goldKey = keyOf(grammar, gold.lemma);
     const isLemma = ({ lemma }: Parse) => keyOf(grammar, lemma) === goldKey;
     const sound = CONTENT.test(pos) ? (parses.find(isLemma) ?? lexicon(goldKey).find(isLemma)) : undefined;
-    const closed = parses.filter((parse) => !CONTENT.test(parse.pos)).sort((a, b) => a.rarity - b.rarity)[0];
-    const lemma =
-      sound?.lemma ?? (CONTENT.test(pos) && goldKey === spelling.key ? undefined : closed?.lemma) ?? spelling.key;
+    const closest =
+      parses.find((parse) => !CONTENT.test(parse.pos)) ??
+      parses.find((parse) => (parse.pos === 'ADJ' || parse.inflection === 'written') && !CONTENT.test(pos));
+    const lemma = sound?.lemma ?? closest?.lemma ?? spelling.key;
+    if (pos === 'PROPN' && /\p{Ll}/u.test(spelling.key)) continue;
     if (!sound && /VERB|AUX/.test(pos)) continue;
     addTo(missing, `${spelling.key}\t${pos}`, { lemma, pos, inflection: '', rarity: 0, derivation: 'Treebank' });
   }
@@ -87,8 +95,12 @@ function findAdditions(aligned: readonly Aligned[][], grammar: Grammar, lexicon:
 }
 
 function exampleOf(places: readonly Aligned[], grammar: Grammar): Example {
-  const right = places.map(({ spelling, gold }) => {
-    const scores = spelling.choices.map(({ parse }) => (gold ? agreement(parse, gold, grammar) : 0));
+  const right = places.map(({ spelling, gold, isUntapped }) => {
+    const scores = spelling.choices.map(({ parse }) =>
+      gold
+        ? agreement(parse, gold, grammar)
+        : Number(isUntapped === true && (!TAPPED.test(parse.pos) || parse.inflection === 'particle')),
+    );
     return scores.map((score) => score === Math.max(...scores));
   });
   return { sentence: places.map(({ spelling }) => spelling), right };
@@ -103,7 +115,7 @@ function asHeadline(sentence: GoldSentence, index: number): GoldSentence {
 
 export function trainModel(treebank: readonly GoldSentence[], grammar: Grammar, lexicon: Lexicon): Model {
   const sentences = treebank.map(asHeadline);
-  const additions = findAdditions(align(sentences, grammar, lexicon, []), grammar, lexicon);
+  const additions = findAdditions(align([...new Set(treebank)], grammar, lexicon, []), grammar, lexicon);
   const examples = align(sentences, grammar, lexicon, additions).map((places) => exampleOf(places, grammar));
   return { weights: fitWeights(examples), additions };
 }

@@ -18,7 +18,7 @@ function verbInflection(text: string, lemma: string, fields: string): string {
   ) {
     return `present${text[0]}`;
   }
-  return fields.includes('is:pst') ? 'past' : 'command';
+  return fields.includes('is:pst') && text.length >= Math.min(lemma.length, 3) ? 'past' : 'command';
 }
 
 function readVerbs(dictionary: Hunspell): Map<string, Form[]> {
@@ -32,10 +32,23 @@ function readVerbs(dictionary: Hunspell): Map<string, Form[]> {
       flags.filter((flag) => flag.endsWith('x')),
     );
     for (const form of [text, ...subjects.map((affixed) => affixed.text.replace(VOWEL_MARKS, ''))]) {
-      addTo(verbs, lemma, [form, verbInflection(text, lemma, fields)]);
+      addTo(verbs, lemma, [form, verbInflection(form, lemma, fields), form.slice(text.length)]);
     }
   }
   return verbs;
+}
+
+/** The dictionary puts a broken plural, which takes no dual ending, right after its singular. */
+function adjacentPlurals({ stems }: Hunspell): Map<string, string[]> {
+  const skeleton = (word: string) => word.replace(/[اأإآءئؤويىة]/g, '');
+  const plurals = new Map<string, string[]>();
+  let singular = '';
+  for (const { text, flags, fields } of stems) {
+    if (fields.includes('st:')) continue;
+    if (flags.some((flag) => /^[CD][A-D]$/.test(flag))) singular = text;
+    else if (text !== singular && skeleton(text) === skeleton(singular)) addTo(plurals, singular, text);
+  }
+  return plurals;
 }
 
 /** A noun or adjective with its regular endings, the given plurals, and each of those with the article. */
@@ -71,12 +84,13 @@ export function* arabicLexemes(lists: Lists, written: readonly Lexeme[]): Genera
   const dictionary = readHunspell(path.join(lists.folder, 'debian/usr/share/hunspell/ar'));
   const verbs = readVerbs(dictionary);
   const taken = spellingsOf(written.filter(({ pos }) => pos !== 'VERB'));
+  const verbForms = new Set([...verbs.values()].flat().map(([text]) => text));
   const listed = new Set<string>();
   const lemmas = new Set<string>();
   const lexemes: Lexeme[] = [];
   const definiteCount = (word: string) => lists.frequency(`ال${word}`);
   const addNominal = (lemma: string, pos: Pos, irregular: readonly string[] = []) => {
-    if (lemmas.has(lemma) || definiteCount(lemma) + lists.frequency(lemma) === 0) return;
+    if (lemmas.has(lemma) || definiteCount(lemma) + (verbForms.has(lemma) ? 0 : lists.frequency(lemma)) === 0) return;
     if (taken.has(lemma) && definiteCount(lemma) * 20 < lists.frequency(lemma)) return;
     const lexeme = nominal(lemma, pos, irregular, lists);
     lexemes.push(lexeme);
@@ -84,19 +98,31 @@ export function* arabicLexemes(lists: Lists, written: readonly Lexeme[]): Genera
     for (const [text] of lexeme.forms) listed.add(text);
   };
 
+  const plurals = adjacentPlurals(dictionary);
   for (const [lemma, forms] of readWiktionary(lists, 'ar', WORD)) {
+    const present = forms.filter((form) => /^[يتن]/.test(form) && form[0] !== lemma[0]);
+    const isVerb = present.length >= 3;
+    const conjugated = new Set(verbs.get(lemma)?.map(([text]) => text));
     const definite = forms
       .filter((form) => form.startsWith('ال') && !lemma.startsWith('ال'))
       .map((form) => form.slice(2));
-    const present = forms.filter((form) => /^[يتن]/.test(form) && form[0] !== lemma[0]);
-    if (definite.length > 0) addNominal(lemma, definite.includes(`${lemma}ة`) ? 'ADJ' : 'NOUN', definite);
-    else if (present.length < 3 && forms.length < 4)
-      lexemes.push(
-        ...(taken.has(lemma) || verbs.has(lemma) || lists.frequency(lemma) < 100
-          ? []
-          : [invariable(lemma, 'PROPN', 'bare')]),
-      );
-    if (present.length >= 3 && !verbs.has(lemma) && definite.length === 0) {
+    const indefinite = forms.filter(
+      (form) =>
+        form !== lemma &&
+        !conjugated.has(form) &&
+        !form.startsWith(lemma.replace(/ة$/, 'ت')) &&
+        definiteCount(form) > 0,
+    );
+    if (definite.length > 0 || definiteCount(lemma) > lists.frequency(lemma) / 20) {
+      const isAdjective = forms.includes(`${lemma}ة`) || (definite.includes(`${lemma}ة`) && lemma.length > 3);
+      addNominal(lemma, isAdjective ? 'ADJ' : 'NOUN', [
+        ...definite.filter((form) => form !== `${lemma}ة`),
+        ...indefinite,
+      ]);
+    } else if (forms.length < 4 && !taken.has(lemma) && !verbs.has(lemma) && lists.frequency(lemma) > 100) {
+      lexemes.push(invariable(lemma, 'PROPN', 'bare'));
+    }
+    if (isVerb && !verbs.has(lemma) && definite.length === 0) {
       verbs.set(
         lemma,
         [lemma, ...forms].map((form) => [form, present.includes(form) ? `present${form[0]}` : 'past']),
@@ -106,10 +132,12 @@ export function* arabicLexemes(lists: Lists, written: readonly Lexeme[]): Genera
 
   for (const { text, section, fields } of dictionary.stems) {
     if (fields.includes('st:') || !WORD.test(text)) continue;
+    const unlistedPlurals = plurals.get(text)?.filter((plural) => !listed.has(plural));
     if (NAME_SECTION.test(section)) lexemes.push(invariable(text, 'PROPN'));
-    else if (ADJECTIVE_SECTION.test(section) && !listed.has(text))
-      addNominal(text, definiteCount(`${text}ة`) > 0 ? 'ADJ' : 'NOUN');
-    else if (NOUN_SECTION.test(section) && !listed.has(text)) addNominal(text, 'NOUN');
+    else if (listed.has(text) && !text.endsWith('ة')) continue;
+    else if (ADJECTIVE_SECTION.test(section))
+      addNominal(text, definiteCount(`${text}ة`) > 0 ? 'ADJ' : 'NOUN', unlistedPlurals);
+    else if (NOUN_SECTION.test(section)) addNominal(text, 'NOUN', unlistedPlurals);
   }
 
   // Words that only the frequency list has, known by their article: loans, and adjectives in -ي.

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { readHunspell } from '../hunspell';
 import { invariable, spellingsOf, type Lexeme, type Lists } from '../lexeme';
-import { addFamily, nominalLexemes, participlesOf, verbLexeme, type Nominals } from './iberian';
+import { addFamily, nominalLexemes, nounsSpeltLikeVerbs, participlesOf, verbLexeme, type Nominals } from './iberian';
 
 interface Conjugator {
   getConjugation(verb: string, tense: string, person: number): string;
@@ -28,6 +28,14 @@ const UNSTRESSED: Record<string, string> = { á: 'a', é: 'e', í: 'i', ó: 'o',
 
 const beforeSyllable = (word: string) => word.replace(/[áéíóú](?=[ns]$)/, (vowel) => UNSTRESSED[vowel] ?? vowel);
 
+const gerundOf = (verb: string) => verb.replace(/ar$/, 'ando').replace(/[ei]r$/, 'iendo');
+
+/** The conjugator misses some stems that change under stress: "jugar, juega", "nevar, nieva". */
+function withStemChanges(form: string): string[] {
+  const [, start = '', vowel, rest = ''] = /^(.*?)([eou])([^aeiou]+u?(?:o|[ae][sn]?))$/.exec(form) ?? [];
+  return vowel ? [start + (vowel === 'e' ? 'ie' : 'ue') + rest] : [];
+}
+
 function plurals(word: string): string[] {
   if (/[aeioéó]$/.test(word)) return [`${word}s`];
   if (/[aeiou][sx]$/.test(word) && word.length > 4) return [];
@@ -46,6 +54,9 @@ export function* spanishLexemes(lists: Lists, written: readonly Lexeme[]): Gener
   };
   const verbs = new Map<string, string[]>();
   const unflagged: string[] = [];
+  const entries = new Set(dictionary.stems.map(({ text }) => text));
+  const isInfinitive = (word: string) =>
+    /..[aei]r$/.test(word) && (entries.has(gerundOf(word)) || lists.frequency(gerundOf(word)) > 30);
 
   for (const stem of dictionary.stems) {
     if (/^\p{Lu}/u.test(stem.text)) {
@@ -59,6 +70,8 @@ export function* spanishLexemes(lists: Lists, written: readonly Lexeme[]): Gener
       for (const derived of suffixed(DERIVING)) if (lists.frequency(derived) > 0) addFamily(nominals, [derived]);
       if (flagged(CONJUGATING).length > 0 || (IRREGULAR.test(word) && flagged(INFLECTING).length === 0)) {
         verbs.set(word, [...(verbs.get(word) ?? []), ...suffixed(CONJUGATING)]);
+      } else if (stem.flags.length === 0 && isInfinitive(word.replace(/se$/, ''))) {
+        verbs.set(word.replace(/se$/, ''), verbs.get(word.replace(/se$/, '')) ?? []);
       } else if (stem.flags.length === 0) {
         unflagged.push(word);
       } else {
@@ -68,32 +81,32 @@ export function* spanishLexemes(lists: Lists, written: readonly Lexeme[]): Gener
     }
   }
 
-  const verbForms = new Set<string>();
+  const conjugated: Lexeme[] = [];
   for (const [verb, listed] of verbs) {
     const tenses = IRREGULAR.test(verb) || listed.length < 30 ? TENSES : [];
     const generated = tenses.flatMap((tense) =>
       [0, 1, 2, 3, 4, 5].map((person) => conjugator.getConjugation(verb, tense, person)),
     );
-    const gerund = verb.replace(/ar$/, 'ando').replace(/[ei]r$/, 'iendo');
-    const extra = [...generated, gerund].filter((form) => lists.frequency(form) > 0);
-    const lexeme = verbLexeme(verb, [...listed, ...extra], participlesOf(verb, STRONG_PARTICIPLES));
-    for (const [text] of lexeme.forms) verbForms.add(text);
-    yield lexeme;
+    const changed = listed.length < 30 ? generated.flatMap(withStemChanges).filter((form) => entries.has(form)) : [];
+    const extra = [...generated, gerundOf(verb), ...changed].filter((form) => lists.frequency(form) > 0);
+    conjugated.push(verbLexeme(verb, [...listed, ...extra], participlesOf(verb, STRONG_PARTICIPLES)));
   }
+  const verbForms = spellingsOf(conjugated);
 
-  const hasClitic = (word: string) =>
-    /^(.*?(r|ndo))(me|te|se|nos|os)?(l[aeo]s?)?$/.test(word) &&
-    verbForms.has(
-      word
-        .normalize('NFD')
-        .replace(/\u0301/, '')
-        .normalize('NFC')
-        .replace(/(me|te|se|nos|os)?(l[aeo]s?)?$/, ''),
+  const hasClitic = (word: string) => {
+    const host = word
+      .replace(/(me|te|se|nos|os)?(l[aeo]s?)?$/, '')
+      .replace(/[áéíóú]/, (vowel) => UNSTRESSED[vowel] ?? vowel);
+    return (
+      /(r|ndo|^haz|^pon|^ten|^ven|^di|^da)$/.test(host) && host !== word && (verbForms.has(host) || host.length < 4)
     );
+  };
   for (const word of unflagged) if (!verbForms.has(word) && !hasClitic(word)) addFamily(nominals, [word]);
   for (const [word, count] of lists.frequencies) {
     if (count > 30 && /mente$/.test(word) && nominals.families.has(word.slice(0, -5))) addFamily(nominals, [word]);
     if (count > 30 && /ísimo$/.test(word)) addFamily(nominals, [word, word.replace(/o$/, 'a')]);
   }
-  yield* nominalLexemes(nominals, lists, spellingsOf(written));
+  const others = [...nominalLexemes(nominals, lists, spellingsOf(written))];
+  yield* [...conjugated, ...others];
+  yield* nounsSpeltLikeVerbs(conjugated, 'n', lists, spellingsOf([...written, ...others]));
 }

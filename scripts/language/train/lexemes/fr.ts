@@ -33,23 +33,27 @@ function nouns(lemma: string, forms: Form[]): Lexeme[] {
 
 export function* frenchLexemes(lists: Lists): Generator<Lexeme> {
   const dictionary = readHunspell(path.join(lists.folder, 'debian/usr/share/hunspell/fr'));
+  const entries = new Set(dictionary.stems.map(({ text }) => text));
   for (const stem of dictionary.stems) {
     const { fields } = stem;
     const text = stem.text.replaceAll('’', "'");
-    const lemma = /st:(\S+)/.exec(fields)?.[1] ?? text;
+    const singular = text.replace(/[sx](?=-|$)/g, '');
+    const isCompoundPlural = text.includes('-') && fields.includes('is:pl') && entries.has(singular);
+    const lemma = /st:(\S+)/.exec(fields)?.[1] ?? (isCompoundPlural ? singular : text);
     if (/po:(mg|err|pfx|sfx)/.test(fields) || /\d/.test(text) || text.length < 2) continue;
     if (/^\p{Lu}/u.test(text) && !stem.flags.includes('()')) {
       yield invariable(text, 'PROPN');
       continue;
     }
 
-    const affixed = dictionary
-      .suffixed(text, stem.flags)
-      .filter((form) => !form.text.endsWith('è') && !form.text.includes('·'));
+    const affixed = dictionary.suffixed(text, stem.flags).filter((form) => !/è$|·/.test(form.text));
     const all = stem.flags.includes('()') ? affixed : [{ text, fields: '' }, ...affixed];
     if (/po:v\d/.test(fields)) {
-      // "Mangé-je" is the only use of the first person in -é.
-      const forms = all.filter((form) => form.fields.includes('po:ppas') || !form.fields.includes('1isg'));
+      // The dictionary also has forms for inverted pronouns: "mangé(-je)", "allons-y".
+      const isInverted = (form: { text: string; fields: string }) =>
+        (form.text.includes('-') && !lemma.includes('-')) ||
+        (form.fields.includes('1isg') && !form.fields.includes('po:ppas'));
+      const forms = all.filter((form) => !isInverted(form));
       yield { lemma, pos: 'VERB', forms: forms.map((form) => [form.text, verbInflection(fields + form.fields)]) };
       continue;
     }

@@ -1,6 +1,6 @@
 import { hindi } from '../../../../src/features/language/server/hi';
 import { keyOf } from '../../../../src/features/language/server/tagger/grammar';
-import { invariable, type Form, type Lexeme, type Lists } from '../lexeme';
+import { invariable, readRows, type Form, type Lexeme, type Lists } from '../lexeme';
 import { readWiktionary } from './wiktionary';
 
 const WORD = /^[\u0900-\u0963]+$/;
@@ -18,7 +18,7 @@ const VERB_ENDINGS: Record<string, string> = {
 
 function verb(lemma: string, listed: readonly string[]): Lexeme {
   const stem = lemma.slice(0, -2);
-  const endsInVowel = /[\u0904-\u0914\u093E-\u094C]$/.test(stem);
+  const endsInVowel = /([\u0904-\u0914]|[\u093E-\u094C])$/.test(stem);
   const forms: Form[] = [[stem, 'stem']];
   for (const [inflection, endings] of Object.entries(VERB_ENDINGS)) {
     for (const [plain = '', ...afterVowel] of endings.split(' ').map((ending) => ending.split('/'))) {
@@ -50,14 +50,28 @@ const nounOf = (lemma: string, inflected: readonly string[], label: string): Lex
     [lemma, label],
     ...inflected
       .filter((text) => text !== lemma)
-      .map((text): Form => [text, `pl${text.slice(-2).replace(/^[^ेोा]/, '')}`]),
+      .map((text): Form => [text, `pl${text.slice(-2).replace(/^[^ेोा]/, '')}`, '']),
   ],
 });
 
-export function* hindiLexemes(lists: Lists, written: readonly Lexeme[]): Generator<Lexeme> {
+/** Gives each lemma the spelling that newspapers prefer: "फिल्म" rather than the dictionary's "फ़िल्म". */
+export function hindiLexemes(lists: Lists, written: readonly Lexeme[]): Lexeme[] {
+  const usual = new Map<string, string>();
+  for (const [word = ''] of readRows(lists.folder, 'frequencies-hi')) {
+    if (!usual.has(keyOf(hindi, word))) usual.set(keyOf(hindi, word), word.normalize('NFC'));
+  }
+  return [...listedLexemes(lists, written)].map((lexeme) => ({
+    ...lexeme,
+    lemma: usual.get(keyOf(hindi, lexeme.lemma)) ?? lexeme.lemma,
+  }));
+}
+
+function* listedLexemes(lists: Lists, written: readonly Lexeme[]): Generator<Lexeme> {
   const lexemes: Lexeme[] = [];
   const writtenLemmas = new Set(written.filter(({ pos }) => pos !== 'VERB').map(({ lemma }) => lemma));
-  for (const [lemma, forms] of readWiktionary(lists, 'hi', WORD)) {
+  const wiktionary = readWiktionary(lists, 'hi', WORD);
+  const claimed = new Set([...wiktionary.values()].flat());
+  for (const [lemma, forms] of wiktionary) {
     const isVerb = lemma.endsWith('ना') && forms.some((form) => /(ता|ती|ते|ेगा|एगा)$/.test(form));
     if (isVerb)
       lexemes.push(
@@ -88,7 +102,8 @@ export function* hindiLexemes(lists: Lists, written: readonly Lexeme[]): Generat
       lexemes.push(nounOf(lemma, [...listed, ...used], used.length > 0 ? 'counted' : 'mass'));
     } else if (!isVerb && !agrees) {
       // The list declines nouns, so a word with no other form is mostly an adjective, an adverb or a name.
-      lexemes.push(used.length > 0 ? nounOf(lemma, used, 'bare') : invariable(lemma, 'ADJ', 'bare'));
+      const own = used.filter((form) => !claimed.has(form));
+      lexemes.push(own.length > 0 ? nounOf(lemma, own, 'bare') : invariable(lemma, 'ADJ', 'bare'));
     }
   }
   yield* lexemes;

@@ -83,7 +83,7 @@ export function* nominalLexemes(nominals: Nominals, lists: Lists, taken: Readonl
     (a, b) => a.length - b.length || Number(a.endsWith('a')) - Number(b.endsWith('a')),
   );
   for (const word of byLength) {
-    if (taken.has(word) || (inflected.has(word) && !headwords.has(word))) continue;
+    if (taken.has(word) || (inflected.has(word) && (!headwords.has(word) || /[aeo]s$/.test(word)))) continue;
     if (/..mente$/.test(word) && word.length > 7) {
       yield invariable(word, 'ADV');
       continue;
@@ -103,10 +103,39 @@ export function* nominalLexemes(nominals: Nominals, lists: Lists, taken: Readonl
       const lemma = superlativeOf.find((base) => families.has(base)) ?? word;
       lexeme = { lemma, pos: 'ADJ', forms: [...numbers(word, label), ...numbers(feminine, `${label}-fem`)] };
     } else {
-      const forms = numbers(word, pluralsOf(word).length > 0 ? 'counted' : 'bare');
+      const forms = numbers(word, inflected.has(word) ? 'form' : pluralsOf(word).length > 0 ? 'counted' : 'bare');
       lexeme = { lemma: word, pos: hasAdverb(word) ? 'ADJ' : 'NOUN', forms };
     }
     for (const [text] of lexeme.forms) inflected.add(text);
     yield lexeme;
+  }
+}
+
+/**
+ * Spelling dictionaries leave out nouns that are spelt like a verb form ("encuesta"). Such a noun shows in the
+ * frequency list: it and its plural are much commoner than the verb's third person plural, which ends in `theyEnding`.
+ */
+export function* nounsSpeltLikeVerbs(
+  verbs: Iterable<Lexeme>,
+  theyEnding: string,
+  lists: Lists,
+  taken: Set<string>,
+): Generator<Lexeme> {
+  for (const { lemma, forms } of verbs) {
+    for (const [text, inflection] of forms) {
+      if (!/^fin-[aeo]/.test(inflection) || text.length > lemma.length || text.length < 4 || taken.has(text)) continue;
+      const [singular = 0, plural = 0, they = 0] = [text, `${text}s`, text + theyEnding].map(lists.frequency);
+      const isNoun = text.endsWith('o') ? plural * 60 > singular : plural > they && singular > they * 8;
+      if (!isNoun || singular < 100) continue;
+      taken.add(text);
+      yield {
+        lemma: text,
+        pos: 'NOUN',
+        forms: [
+          [text, 'verbal'],
+          [`${text}s`, 'verbal-pl'],
+        ],
+      };
+    }
   }
 }

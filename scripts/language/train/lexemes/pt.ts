@@ -1,7 +1,8 @@
 import path from 'node:path';
-import { readHunspell } from '../hunspell';
-import { invariable, isAttested, spellingsOf, type Form, type Lexeme, type Lists } from '../lexeme';
-import { addFamily, nominalLexemes, participlesOf, verbLexeme, type Nominals } from './iberian';
+import type { Pos } from '../../../../src/shared/model/tokens';
+import { readHunspell, type Affixed } from '../hunspell';
+import { addTo, invariable, isAttested, spellingsOf, type Form, type Lexeme, type Lists } from '../lexeme';
+import { addFamily, nominalLexemes, nounsSpeltLikeVerbs, participlesOf, verbLexeme, type Nominals } from './iberian';
 
 const STRONG_PARTICIPLES = `
   fazer:feito dizer:dito p[oô]r:posto ^ver:visto ^prever:previsto ^rever:revisto ^vir:vindo abrir:aberto
@@ -34,24 +35,89 @@ function feminines(word: string): string[] {
   return [word.endsWith('o') ? `${word.slice(0, -1)}a` : `${beforeSyllable(word)}a`];
 }
 
-/**
- * The dictionary leaves out a noun that is spelt like a verb form ("casa", "projeto"), so every such form is offered
- * as a noun, and its frequency decides how likely that is.
- */
-function nounsSpeltLike(verb: Lexeme, lists: Lists): Lexeme[] {
-  const short = verb.forms.filter(
-    ([text, inflection]) => /^fin-[aeo]/.test(inflection) && text.length <= verb.lemma.length && text.length > 3,
-  );
-  return short
-    .filter(([text]) => lists.frequency(text) > 100 && (lists.frequency(`${text}s`) > 0 || !text.endsWith('o')))
-    .map(([text]) => ({
-      lemma: text,
-      pos: 'NOUN',
-      forms: [
-        [text, 'verbal'],
-        [`${text}s`, 'verbal-pl'],
-      ] satisfies Form[],
-    }));
+const NATURA_PARTS: Record<string, Pos> = {
+  nc: 'NOUN',
+  adj: 'ADJ',
+  a_nc: 'ADJ',
+  adv: 'ADV',
+  np: 'PROPN',
+  nord: 'ADJ',
+  in: 'INTJ',
+};
+
+function naturaVerbInflection(text: string, fields: string): string {
+  if (/T=ppa/.test(fields)) return `part${agreementOf(fields)}`;
+  return /T=g\b/.test(fields) ? 'ger' : `fin-${text.slice(-1)}`;
+}
+
+const agreementOf = (fields: string) => (fields.includes('G=f') ? '-fem' : '') + (fields.includes('N=p') ? '-pl' : '');
+
+/** A word's forms, and those of the words that its suffixes make, which the first form of each group names. */
+function naturaNominals(word: string, category: string | undefined, affixed: readonly Affixed[]): Lexeme[] {
+  const groups = new Map<string, Affixed[]>([['', [{ text: word, flag: '', fields: '' }]]]);
+  for (const form of affixed) addTo(groups, /FSEM|GR=dim|CAT=/.test(form.fields) ? form.flag : '', form);
+  return [...groups].flatMap(([flag, forms]): Lexeme[] => {
+    const kind = flag ? (/CAT=(\w+)/.exec(forms[0]?.fields ?? '')?.[1] ?? 'nc') : (category ?? '');
+    const pos = NATURA_PARTS[kind];
+    const labelled = forms.map(({ text, fields }): Form => [text, kind + agreementOf(fields)]);
+    const lemma = labelled.find(([, label]) => !label.includes('-pl'))?.[0];
+    if (!pos || !lemma) return [];
+    if (pos === 'ADV') return [invariable(lemma, pos, kind)];
+    const feminine = labelled.filter(([, label]) => label.includes('-fem'));
+    if (pos !== 'NOUN' || feminine.length === labelled.length || !feminine[0]) return [{ lemma, pos, forms: labelled }];
+    const masculine = labelled.filter((form) => !feminine.includes(form));
+    return [
+      { lemma, pos, forms: masculine },
+      { lemma: feminine[0][0], pos, forms: feminine },
+    ];
+  });
+}
+
+/** The European dictionary, which has parts of speech and lemmas. */
+function naturaLexemes(lists: Lists): Lexeme[] {
+  const dictionary = readHunspell(path.join(lists.folder, 'debian/usr/share/hunspell/pt_PT'));
+  const verbs = new Map<string, Form[]>();
+  const lexemes: Lexeme[] = [];
+  for (const { text, flags, fields } of dictionary.stems) {
+    const category = /CAT=(\w+)/.exec(fields)?.[1];
+    const [, base, baseFeatures = ''] = /^\[\$([^$]+)\$.*\$(.*)/.exec(fields) ?? [];
+    if (base && !baseFeatures.includes('GR=dim')) {
+      if (category === 'v' && !text.includes('-')) addTo(verbs, base, [text, naturaVerbInflection(text, baseFeatures)]);
+      else if (NATURA_PARTS[category ?? ''])
+        lexemes.push({
+          lemma: base,
+          pos: NATURA_PARTS[category ?? ''] ?? 'NOUN',
+          forms: [[text, category + agreementOf(baseFeatures)]],
+        });
+      continue;
+    }
+    // The spelling before the 1990 agreement, and Brazil's accents, are words of their own.
+    const spellings = [
+      /PREAO90=([^,]+)/.exec(fields)?.[1] ?? '',
+      text.replace(/[éó](?=[mn][aeiou])/, (vowel) => (vowel === 'é' ? 'ê' : 'ô')),
+    ];
+    const prefixed = dictionary.prefixed(text, flags).map((form) => form.text);
+    for (const word of new Set([text, ...[...spellings, ...prefixed].filter((other) => lists.frequency(other) > 0)])) {
+      const affixed = dictionary.suffixed(
+        word,
+        flags.filter((flag) => !/[LP]/.test(flag)),
+      );
+      const conjugated = affixed.filter(({ flag }) => /[XYZK]/.test(flag));
+      if (category === 'v') {
+        addTo(verbs, word, [word, 'inf']);
+        for (const form of conjugated)
+          if (form.text !== word) addTo(verbs, word, [form.text, naturaVerbInflection(form.text, form.fields)]);
+      }
+      lexemes.push(
+        ...naturaNominals(
+          word,
+          category,
+          affixed.filter((form) => !conjugated.includes(form)),
+        ),
+      );
+    }
+  }
+  return [...lexemes, ...[...verbs].map(([lemma, forms]): Lexeme => ({ lemma, pos: 'VERB', forms }))];
 }
 
 export function* portugueseLexemes(lists: Lists, written: readonly Lexeme[]): Generator<Lexeme> {
@@ -84,7 +150,7 @@ export function* portugueseLexemes(lists: Lists, written: readonly Lexeme[]): Ge
           ? participlesOf(word, STRONG_PARTICIPLES).map((form) => form.replace(/(?<=[eo])ído/, 'ido'))
           : [],
       );
-      if (conjugated.length > 0 && lists.frequency(word) > 0) verbs.set(word, verb);
+      if (conjugated.length > 0 && /([aei]|.po)r$/.test(word) && lists.frequency(word) > 0) verbs.set(word, verb);
       const family = [...(conjugated.length > 0 ? [] : [word]), ...suffixed(NOMINAL)].filter(isUsed);
       addFamily(nominals, family);
       if (conjugated.length === 0 && stem.flags.some((flag) => /[A-G]/.test(flag))) nominals.headwords.add(word);
@@ -92,14 +158,26 @@ export function* portugueseLexemes(lists: Lists, written: readonly Lexeme[]): Ge
   }
 
   const taken = spellingsOf(written);
-  const nouns = [...nominalLexemes(nominals, lists, taken)];
-  const lemmas = new Set(nouns.map(({ lemma }) => lemma));
-  yield* nouns;
-  for (const verb of verbs.values()) {
-    if (isAttested(verb, lists)) yield verb;
-    for (const noun of nounsSpeltLike(verb, lists)) {
-      if (!lemmas.has(noun.lemma) && !taken.has(noun.lemma)) yield noun;
-      lemmas.add(noun.lemma);
-    }
+  const natura = naturaLexemes(lists).filter(({ lemma, pos }) => pos === 'VERB' || !taken.has(lemma));
+  const tagged = natura.filter(
+    (lexeme) => lexeme.pos !== 'VERB' && (isAttested(lexeme, lists) || lexeme.lemma.includes('-')),
+  );
+  for (const verb of natura.filter(({ pos }) => pos === 'VERB')) {
+    verbs.set(verb.lemma, { ...verb, forms: [...verb.forms, ...(verbs.get(verb.lemma)?.forms ?? [])] });
   }
+  const usedVerbs = [...verbs.values()].filter((verb) => isAttested(verb, lists));
+  // The Brazilian dictionary lists irregular verb forms and participles as if they were other words.
+  const conjugations = usedVerbs.map((verb) => ({
+    ...verb,
+    forms: verb.forms.filter(([text]) => !nominals.headwords.has(text)),
+  }));
+  for (const { pos, lemma, forms } of tagged) {
+    if (!/NOUN|ADJ/.test(pos) || forms.some(([, label]) => label.includes('-pl'))) continue;
+    const plural = plurals(lemma).find((text) => lists.frequency(text) > 0);
+    if (plural && forms[0]?.[0] === lemma) forms.push([plural, `${forms[0][1]}-pl`]);
+  }
+  const common = tagged.filter(({ pos }) => pos !== 'PROPN');
+  const others = [...nominalLexemes(nominals, lists, spellingsOf([...written, ...common, ...conjugations]))];
+  yield* [...tagged, ...usedVerbs, ...others];
+  yield* nounsSpeltLikeVerbs(usedVerbs, 'm', lists, spellingsOf([...written, ...common, ...others]));
 }

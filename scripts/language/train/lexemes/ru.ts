@@ -1,5 +1,5 @@
 import type { Pos } from '../../../../src/shared/model/tokens';
-import { addTo, isAttested, readRows, type Form, type Lexeme, type Lists } from '../lexeme';
+import { addTo, readRows, type Form, type Lexeme, type Lists } from '../lexeme';
 
 // prettier-ignore
 const PARTS: Record<string, Pos[]> = {
@@ -18,11 +18,16 @@ const KINDS: Record<string, string> = {
 };
 const NAME = /Name|Surn|Patr|Geox|Orgn|Trad/;
 const NON_STANDARD = /Erro|Dist|Arch|V-be|V-ie|V-bi|V-sh|V-ej|V-oy|V-ey|Init/;
+/** Dictionary forms that nobody uses any more, whose other forms now belong to a written word. */
+const ARCHAIC = new Set(['деньга', 'гряхать', 'дневный']);
+/** Forms that have become words of their own. */
+const OWN_WORDS = /^(долж(ен|н[аоы])|суть|бывш.*)$/;
 const COMMON_NAME_COUNT = 100;
 
-function partOfSpeech(tag: string): Pos | undefined {
+function partOfSpeech(lemma: string, tag: string): Pos | undefined {
   if (tag.startsWith('NOUN') && NAME.test(tag)) return 'PROPN';
   if (tag.startsWith('CONJ') && tag.includes('Prnt')) return 'ADV';
+  if (tag.includes('Apro') && lemma === 'самый') return 'ADJ';
   return tag.includes('Apro') ? 'DET' : PARTS[tag.slice(0, 4)]?.[0];
 }
 
@@ -47,28 +52,29 @@ export function* russianLexemes(lists: Lists, written: readonly Lexeme[]): Gener
     const all = row.flatMap((text, at): Form[] => (at % 2 === 0 ? [[text, row[at + 1] ?? '']] : []));
     const standard = all.filter(([, tag]) => !NON_STANDARD.test(tag));
     const [lemma, tag] = standard[0] ?? [];
-    const pos = tag ? partOfSpeech(tag) : undefined;
+    const pos = lemma && tag ? partOfSpeech(lemma, tag) : undefined;
     if (!lemma || !tag || !pos || (lemma.length === 1 && pos === 'NOUN')) continue;
+    if (ARCHAIC.has(lemma)) continue;
     if (/CONJ|PART|INTJ|ADP/.test(pos) && writtenLemmas.has(lemma)) continue;
-    if (pos === 'PROPN' && !all.some(([text]) => lists.frequency(text) >= COMMON_NAME_COUNT)) continue;
+    if (pos === 'PROPN' && !lemma.includes('-') && !all.some(([text]) => lists.frequency(text) >= COMMON_NAME_COUNT))
+      continue;
 
-    const forms = all.filter(
-      ([text, formTag]) =>
-        (!/Cmp2|Abbr/.test(formTag) && !NON_STANDARD.test(formTag)) ||
-        text === lemma ||
-        (lists.frequency(text) > 100 && !formTag.includes('Abbr')),
-    );
-    // A woman's surname and a superlative have dictionary forms of their own.
-    const isApart = ([, formTag]: Form) => /Supr/.test(formTag) || (/Surn/.test(formTag) && /femn/.test(formTag));
+    const isUsable = ([text, formTag]: Form) =>
+      text === lemma ||
+      (!/Abbr/.test(formTag) &&
+        !OWN_WORDS.test(text) &&
+        ((!/Cmp2/.test(formTag) && !NON_STANDARD.test(formTag)) || lists.frequency(text) > 100));
+    const forms = all.filter(isUsable);
+    // A superlative has a dictionary form of its own.
+    const isApart = ([, formTag]: Form) => formTag.includes('Supr');
     const groups = new Map<string, Form[]>();
     let apartLemma = lemma;
     for (const form of forms) {
-      if (isApart(form) && /(Supr.*masc,|Surn.*)sing,nomn/.test(form[1])) apartLemma = form[0];
+      if (isApart(form) && /masc,sing,nomn/.test(form[1])) apartLemma = form[0];
       addTo(groups, isApart(form) ? apartLemma : lemma, form);
     }
     for (const [headword, group] of groups) {
-      const lexeme = { lemma: headword, pos, forms: mergeCases(group) };
-      if (isAttested(lexeme, lists) || headword.includes('-')) yield lexeme;
+      yield { lemma: headword, pos, forms: mergeCases(group) };
     }
   }
 }

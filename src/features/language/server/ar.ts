@@ -8,7 +8,7 @@ const PARTICLES = ['', 'ب', 'ل', 'ك', 'س'];
 const PRONOUNS = ['', 'ه', 'ها', 'هم', 'هما', 'هن', 'ك', 'كم', 'كما', 'ي', 'ني', 'نا'];
 
 /** How much rarer a word is with each clitic than without, as a natural logarithm. */
-const CLITIC_RARITY: Record<string, number> = { '': 0, و: 2, ب: 2, ل: 2, ه: 2, ها: 2, هم: 3, س: 3, نا: 4 };
+const CLITIC_RARITY: Record<string, number> = { '': 0, و: 2, ب: 2, ل: 2, ه: 2, ها: 2, هم: 3, س: 3, نا: 4, ك: 7 };
 const rarityOf = (clitic: string) => CLITIC_RARITY[clitic] ?? 5;
 
 /** How a word may be spelt alone, given how it is spelt before a pronoun: "حياته", "يراه", "أصدقائه", "كتبوه". */
@@ -48,7 +48,9 @@ function segment(key: string, stemParses: Lexicon): Parse[] {
         for (const parse of spellings.flatMap(stemParses)) {
           if (!accepts(parse, particle, pronoun)) continue;
           const rarity = clitics.reduce((sum, clitic) => sum + rarityOf(clitic), parse.rarity);
-          parses.push(stem === key ? parse : derive(parse, conjunction + particle + (pronoun && '-ه'), { rarity }));
+          parses.push(
+            stem === key ? parse : derive(parse, conjunction + particle + (pronoun && `-${pronoun[0]}`), { rarity }),
+          );
         }
       }
     }
@@ -62,13 +64,22 @@ function respellings(stem: string): string[] {
   return [...new Set([...hamzas, stem.replace(/ى$/, 'ي'), stem.replace(/ي$/, 'ى'), stem.replace(/ه$/, 'ة')])];
 }
 
-const MOST_RARITY = 7;
+const PLAIN_LETTERS = /^[\u0621-\u063A\u0641-\u064A]+$/;
+const MOST_RARITY = 6;
+const MOST_CUT_RARITY = 2;
+/** The doubled vowel signs, which only end an indefinite noun, adjective or adverb. */
+const NUNATION = /[\u064B-\u064D]/;
 
 function parse(key: string, lexicon: Lexicon): Parse[] {
   const exact = segment(key, lexicon);
   const parses = exact.length > 0 ? exact : segment(key, (stem) => respellings(stem).flatMap(lexicon));
   const least = Math.min(...parses.map(({ rarity }) => rarity));
-  return parses.filter(({ rarity }) => rarity <= least + MOST_RARITY);
+  const leastWhole = Math.min(...parses.map(({ rarity, derivation }) => (derivation ? Infinity : rarity)));
+  // A common word is not cut for the sake of a rare one: "وعد" is no "و" with "عد".
+  return parses.filter(
+    ({ rarity, derivation }) =>
+      rarity <= least + MOST_RARITY && (!derivation || rarity <= leastWhole + MOST_CUT_RARITY),
+  );
 }
 
 function convert(found: Parse, key: string): Parse[] {
@@ -77,17 +88,19 @@ function convert(found: Parse, key: string): Parse[] {
     const stem = /^[وف]?(?:[بك]?ال|لل)(.{3,})$/.exec(key)?.[1];
     return stem ? [derive(found, 'article', { lemma: stem })] : [];
   }
-  if (found.pos === 'ADJ') return [converted(found, 'NOUN')];
-  if (found.pos !== 'NOUN' || found.rarity > 2) return [];
+  const isFeminine = found.inflection.startsWith('fem');
+  if (found.pos === 'ADJ') return [converted(found, 'NOUN', isFeminine ? `${found.lemma}ة` : found.lemma)];
+  if (found.pos !== 'NOUN') return [];
   const adverb = found.inflection.includes('acc') ? [converted(found, 'ADV')] : [];
-  return [converted(found, 'ADJ'), converted(found, 'PROPN'), ...adverb];
+  return [converted(found, 'ADJ', found.lemma.replace(/ة$/, '')), converted(found, 'PROPN'), ...adverb];
 }
 
 export const arabic: Grammar = {
   lang: 'ar',
   script: /\p{sc=Arabic}/u,
   auxiliaries: ['كان', 'ليس'],
-  fold: (text) => wordKey('ar', text) || text,
+  fold: (text) => (PLAIN_LETTERS.test(text) ? text : wordKey('ar', text) || text),
+  fits: ({ pos }, text) => !NUNATION.test(text) || /^(NOUN|ADJ|ADV|PROPN|NUM|DET)$/.test(pos),
   parse,
   convert,
 };

@@ -1,7 +1,8 @@
 import type { Language } from './language';
-import { derive, wordSet, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
-import { convertRomance, markReflexives } from './tagger/romance';
+import { derive, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
+import { markReflexives, recogniseIr, romanceConversions } from './tagger/romance';
 import { taggedLanguage } from './tagger/taggedLanguage';
+import { wordSet } from './wordSet';
 
 const ALWAYS_REFLEXIVE = wordSet(`
   abalanzar abstener acurrucar adentrar adueñar apiadar arrepentir atener atrever ausentar cerciorar desvivir dignar
@@ -20,8 +21,14 @@ function withClitics(key: string, lexicon: Lexicon): Parse[] {
     if (!clitic) return [];
     const written = key.slice(0, -clitic.length);
     const host = withoutAccent(written);
-    // A longer command keeps its stress, and so shows an accent. "Vámonos" and "sentaos" lose a letter.
-    const mayCommand = host !== written || syllableCount(host) === 1 || host.endsWith('d') || clitic === 'os';
+    // A command keeps its stress on its last syllable but one, so it shows an accent there: "cóme-te-lo".
+    const syllablesAfterAccent = syllableCount(written.replace(/^.*[áéíóú]/, ''));
+    const mayCommand =
+      syllableCount(host) === 1 ||
+      host.endsWith('d') ||
+      clitic === 'os' ||
+      (host !== written && syllablesAfterAccent === 1);
+    // "Vámonos" and "sentaos" lose a letter.
     const lost = host.endsWith('mo') ? 's' : clitic === 'os' && /[aei]$/.test(host) ? 'd' : '';
     if (clitic === 'os' && !lost && !/(r|ndo|^id)$/.test(host)) return [];
     const hosts = [...new Set([host + lost, written, host.replace(/^de$/, 'dé')])].flatMap(lexicon);
@@ -44,22 +51,10 @@ export const spanish: Grammar = {
     // "Cosmos" and "tenis" are no commands; "dile" and "vete" are, although they are listed as something else too.
     return [...listed, ...attached.filter(({ rarity }) => rarity === 0 || listed.length === 0 || !key.endsWith('os'))];
   },
-  convert: (parse, key) => convertRomance(parse, key, (participle) => participle.replace(/[ao]s?$/, 'o')),
+  convert: romanceConversions((key) => key.replace(/[ao]s?$/, 'o')),
   finish(words, lexicon) {
     markReflexives(words, ALWAYS_REFLEXIVE, (verb) => `${verb}se`);
-    // "Ser" and "ir" share their past tenses; only "ir" is reflexive or leads somewhere.
-    words.forEach((word, at) => {
-      if (
-        !word.key.startsWith('fu') ||
-        !/^(ser|ir)$/.test(word.lemma) ||
-        !lexicon(word.key).some(({ lemma }) => lemma === 'ir')
-      )
-        return;
-      const goes =
-        /^(me|te|se|nos|os)$/.test(words[at - 1]?.key ?? '') ||
-        /^(al?|hacia|hasta|allí|allá)$/.test(words[at + 1]?.key ?? '');
-      Object.assign(word, goes ? { lemma: 'ir', pos: 'VERB' } : { lemma: 'ser' });
-    });
+    recogniseIr(words, lexicon, { before: /^(me|te|se|nos|os)$/, after: /^(al?|hacia|hasta|allí|allá)$/ });
   },
 };
 

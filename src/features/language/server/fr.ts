@@ -1,7 +1,8 @@
 import type { Language, Word } from './language';
-import { partOf, wordSet, type Grammar, type Lexicon } from './tagger/grammar';
-import { compoundPlurals, convertRomance, markReflexives } from './tagger/romance';
+import { partOf, type Grammar, type Lexicon } from './tagger/grammar';
+import { compoundPlurals, markReflexives, romanceConversions } from './tagger/romance';
 import { taggedLanguage } from './tagger/taggedLanguage';
+import { wordSet } from './wordSet';
 
 const ALWAYS_REFLEXIVE = wordSet(`
   absenter abstenir accouder accroupir agenouiller autoproclamer blottir démener désister ébattre écrier écrouler
@@ -49,7 +50,7 @@ export const french: Grammar = {
     const accented = lexicon(key.replace(/^e/, 'é').replace(/^i/, 'î'));
     return accented.length > 0 ? accented : compoundPlurals(key, lexicon);
   },
-  convert: (parse, key) => convertRomance(parse, key, masculineOfParticiple),
+  convert: romanceConversions(masculineOfParticiple),
   finish: (words) =>
     markReflexives(words, ALWAYS_REFLEXIVE, (verb) => (/^[aeéiou]/.test(verb) ? `s'${verb}` : `se ${verb}`)),
 };

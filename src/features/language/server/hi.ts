@@ -1,5 +1,5 @@
 import type { Language } from './language';
-import { converted, type Grammar } from './tagger/grammar';
+import { converted, splitAtHyphens, type Grammar } from './tagger/grammar';
 import { taggedLanguage } from './tagger/taggedLanguage';
 
 /** Writers differ on the dot under a letter, and on how a nasal is marked. */
@@ -15,6 +15,8 @@ export const hindi: Grammar = {
   script: /\p{sc=Devanagari}/u,
   auxiliaries: ['होना', 'जाना', 'सकना', 'रहना', 'पाना', 'पड़ना', 'चुकना'],
   fold,
+  split: (word, _sentence, lexicon) =>
+    hindi.script.test(word.text) ? splitAtHyphens(word, (text) => lexicon(fold(text)).length > 0) : [word],
   // With no capitals, any noun or adjective may be part of a name.
   convert(parse, key) {
     if (parse.pos === 'NOUN') return [converted(parse, 'PROPN', key), converted(parse, 'ADJ')];

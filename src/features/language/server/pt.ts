@@ -1,7 +1,8 @@
 import type { Language, Word } from './language';
-import { derive, partOf, wordSet, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
-import { compoundPlurals, convertRomance, markReflexives } from './tagger/romance';
+import { derive, partOf, type Grammar, type Lexicon, type Parse } from './tagger/grammar';
+import { compoundPlurals, markReflexives, recogniseIr, romanceConversions } from './tagger/romance';
 import { taggedLanguage } from './tagger/taggedLanguage';
+import { wordSet } from './wordSet';
 
 const ALWAYS_REFLEXIVE = wordSet('abster apaixonar apoderar arrepender atrever ausentar condoer queixar suicidar');
 
@@ -52,15 +53,18 @@ export const portuguese: Grammar = {
   lang: 'pt',
   script: /\p{sc=Latin}/u,
   auxiliaries: ['ser', 'estar', 'ter', 'ir', 'haver', 'vir'],
-  split: (word, _sentence, lexicon) => (word.text.includes('-') ? splitClitics(word, lexicon) : [word]),
+  split(word, _sentence, lexicon) {
+    if (/^d'/i.test(word.text)) return [partOf(word, 0, 2), partOf(word, 2)];
+    return word.text.includes('-') ? splitClitics(word, lexicon) : [word];
+  },
   parse(key, lexicon) {
     if (key.endsWith('-')) return hostVerbs(key.slice(0, -1), lexicon);
     const listed = lexicon(key);
     return listed.length > 0 ? listed : compoundPlurals(key, lexicon);
   },
-  convert: (parse, key) =>
-    convertRomance(parse, key, (participle) => participle.replace(/[ao]s?$/, 'o').replace(/es$/, 'e')),
-  finish(words) {
+  convert: romanceConversions((key) => key.replace(/[ao]s?$/, 'o').replace(/es$/, 'e')),
+  finish(words, lexicon) {
+    recogniseIr(words, lexicon, { before: /^(me|te)$/, after: /^(aos?|às?|até|pra|embora|lá)$/ });
     for (const word of words) word.lemma = word.lemma.replace(/^-|-$/g, '');
     markReflexives(words, ALWAYS_REFLEXIVE, (verb) => `${verb}-se`);
   },

@@ -16,18 +16,22 @@ function parse(key: string, lexicon: Lexicon): Parse[] {
   return lexicon(rest).map((found) => derive(found, 'prefix', { lemma: prefix + found.lemma }));
 }
 
+/** Many participles live as adjectives, and have an adjective's dictionary form: "соединённый". */
+function convert(found: Parse, key: string): Parse[] {
+  if (found.pos !== 'VERB' || !found.inflection.startsWith('part')) return [];
+  const masculine = key
+    .replace(/(?<=[шщ])[аеиу][а-я]{1,2}(ся)?$/, 'ий$1')
+    .replace(/(?<=[нтм])(ого|ому|ыми|[аоуы][а-я])$/, 'ый');
+  return [converted(found, 'ADJ', masculine)];
+}
+
 export const russian: Grammar = {
   lang: 'ru',
   script: /\p{sc=Cyrillic}/u,
   auxiliaries: ['быть'],
   fold: (text) => (/[\u0300\u0301ёЁѐѝ]/.test(text) ? wordKey('ru', text) : text.toLowerCase()),
   parse,
-  convert: (found) =>
-    found.pos === 'ADJ' && found.inflection.startsWith('short')
-      ? []
-      : found.pos === 'ADJ' && found.derivation
-        ? [converted(found, 'NOUN')]
-        : [],
+  convert,
 };
 
 export const loadLanguage = (): Language => taggedLanguage(russian);

@@ -21,7 +21,8 @@ export function chooseParses(sentence: readonly Spelling[], weights: Int8Array):
       let previous: Path | undefined;
       let score = 0;
       for (const path of paths) {
-        const joined = path.score + sumWeights(weights, pairFeatures(path.choice, choice));
+        const isSettled = paths.length === 1 && !context;
+        const joined = isSettled ? 0 : path.score + sumWeights(weights, pairFeatures(path.choice, choice));
         if (!previous || joined > score) [previous, score] = [path, joined];
       }
       if (context) {

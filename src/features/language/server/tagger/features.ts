@@ -5,6 +5,8 @@ import { isCapitalised } from './parseWord';
 // A feature is the hash of a few facts, and the hash is the place of its weight. Any change here needs new weights.
 export const WEIGHT_COUNT = 1 << 21;
 export const WEIGHT_MASK = WEIGHT_COUNT - 1;
+/** Weights are stored as bytes, in this many steps to a unit of log odds. */
+export const WEIGHT_SCALE = 40;
 
 function mix(a: number, b: number): number {
   const mixed = Math.imul(Math.imul(a, 0x2c1b3c6d) ^ b, 0x9e3779b1);
@@ -13,11 +15,13 @@ function mix(a: number, b: number): number {
 
 const mix3 = (a: number, b: number, c: number) => mix(mix(a, b), c);
 
-function hash(text: string): number {
+function hash(text: string, from = 0, to = text.length): number {
   let value = 0x1234567;
-  for (let at = 0; at < text.length; at++) value = mix(value, text.charCodeAt(at));
+  for (let at = Math.max(from, 0); at < Math.min(to, text.length); at++) value = mix(value, text.charCodeAt(at));
   return value;
 }
+
+const hashEnd = (text: string, length: number) => hash(text, text.length - length);
 
 /** A parse with the hashes that its features are made of. */
 export interface Choice {
@@ -52,27 +56,45 @@ function shapeOf(text: string): string {
   return text.length > 1 && text === text.toUpperCase() ? 'upper' : 'title';
 }
 
+function describeParse(parse: Parse): Choice {
+  const posIndex = PARTS_OF_SPEECH.indexOf(parse.pos);
+  const [tag, origin, lemma] = [hash(parse.inflection), hash(parse.derivation), hash(parse.lemma)];
+  return {
+    parse,
+    posIndex,
+    tag: mix(tag, posIndex),
+    origin: mix(origin, posIndex),
+    lemma: mix(lemma, posIndex),
+    ownScore: 0,
+  };
+}
+
+// A conversion names the tag that it came from, in capitals.
+const BORROWED = /[A-Z]|capital/;
+
 export function describeWord(text: string, key: string, parses: readonly Parse[]): Spelling {
-  const likely = parses.filter(({ rarity, derivation }) => rarity <= 2 && !/[A-Z]|capital/.test(derivation));
-  const usual = likely.filter(({ rarity }) => rarity === 0);
-  const tags = new Set(usual.map(({ pos, inflection }) => pos + inflection));
+  const choices = parses.map(describeParse);
+  let kinds = 0;
+  let usualKinds = 0;
+  let usualTag = 0;
+  for (const { parse, posIndex, tag, origin } of choices) {
+    if (parse.rarity > 2 || (parse.derivation && BORROWED.test(parse.derivation))) continue;
+    kinds |= 1 << posIndex;
+    if (parse.rarity > 0 || usualKinds & (1 << posIndex)) continue;
+    usualKinds |= 1 << posIndex;
+    usualTag ^= mix(tag, origin);
+  }
+  const isVerb = usualKinds === 1 << PARTS_OF_SPEECH.indexOf('VERB');
   return {
     key,
     word: hash(key),
     shape: hash(shapeOf(text)),
-    ending: hash(key.slice(-2)),
-    kinds: hash([...new Set(likely.map(({ pos }) => pos))].sort().join()),
-    usualTag: hash([...tags].sort().slice(0, 2).join() + (usual[0]?.derivation ?? '')),
+    ending: hashEnd(key, 2),
+    kinds,
+    usualTag,
     isPause: false,
-    isVerb: usual.length > 0 && usual.every(({ pos }) => pos === 'VERB'),
-    choices: parses.map((parse) => ({
-      parse,
-      posIndex: PARTS_OF_SPEECH.indexOf(parse.pos),
-      tag: hash(parse.pos + parse.inflection),
-      origin: hash(parse.pos + parse.derivation),
-      lemma: hash(parse.pos + parse.lemma),
-      ownScore: 0,
-    })),
+    isVerb,
+    choices,
   };
 }
 
@@ -86,17 +108,18 @@ export function describePause(marks: string): Spelling {
 export const SENTENCE_EDGE = describePause('');
 
 /** Features of a parse that no context changes. */
-export function ownFeatures({ key, word, shape, kinds, usualTag }: Spelling, choice: Choice): number[] {
+export function ownFeatures({ key, word, shape, ending, kinds, usualTag }: Spelling, choice: Choice): number[] {
   const { parse, posIndex, tag, origin, lemma } = choice;
-  const unchanged = Number(parse.lemma === key);
-  const edit = hash(`${key.slice(-2)}>${parse.lemma.slice(-2)}`);
-  const features = [mix(1, tag), mix(2, origin), mix3(3, origin, tag), mix(4, lemma), mix3(5, word, lemma)];
-  features.push(mix3(6, origin, unchanged), mix3(7, edit, posIndex), mix3(8, kinds, origin), mix3(9, usualTag, tag));
-  features.push(mix3(10, word, posIndex), mix3(11, shape, origin), mix3(12, parse.rarity, origin));
-  features.push(mix3(13, hash(key.slice(0, 2)), posIndex), mix3(14, Math.min(key.length, 9), origin));
-  features.push(mix3(15, hash(parse.lemma.slice(-3)), posIndex), mix(16, hash(parse.lemma)) + posIndex);
-  for (let length = 1; length <= 4; length++) features.push(mix(16 + length, hash(key.slice(-length))) + posIndex);
-  for (let step = 1; step <= Math.min(parse.rarity, 9); step++) features.push(mix(21, step));
+  // prettier-ignore
+  const features = [
+    mix(1, tag), mix(2, origin), mix3(3, origin, tag), mix(4, lemma), mix3(5, word, lemma),
+    mix3(6, origin, Number(parse.lemma === key)), mix3(7, ending, hashEnd(parse.lemma, 2)) + posIndex,
+    mix3(8, kinds, origin), mix3(9, usualTag, tag), mix(10, word) + posIndex, mix3(11, shape, origin),
+    mix3(12, parse.rarity, origin), mix(13, hash(key, 0, 2)) + posIndex, mix3(14, Math.min(key.length, 9), origin),
+    mix(15, hashEnd(parse.lemma, 3)) + posIndex, mix(16, hashEnd(key, 1)) + posIndex, mix(17, ending) + posIndex,
+    mix(18, hashEnd(key, 3)) + posIndex, mix(19, hashEnd(key, 4)) + posIndex,
+  ];
+  for (let step = 1; step <= Math.min(parse.rarity, 9); step++) features.push(mix(21, step), mix(22, 0));
   return features;
 }
 

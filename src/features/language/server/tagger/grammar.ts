@@ -31,6 +31,8 @@ export interface Grammar {
   script: RegExp;
   /** Lemmas that are verbs in some sentences and auxiliaries in others. */
   auxiliaries: readonly string[];
+  /** Whether what folding hides, such as capitals or vowel marks, allows the parse. */
+  fits?(parse: Parse, text: string): boolean;
   /** The spelling under which the lexicon lists a word. Lower case, unless given. */
   fold?(text: string): string;
   /** Divides a scanned word into the parts that can be tapped. */
@@ -56,10 +58,17 @@ export const derive = (parse: Parse, rule: string, changes: Partial<Parse> = {})
 export const converted = (parse: Parse, pos: Pos, lemma = parse.lemma): Parse =>
   derive(parse, parse.pos, { pos, lemma });
 
-export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
-
 export const partOf = (word: Word, from: number, to = word.text.length): Word => ({
   start: word.start + from,
   end: word.start + to,
   text: word.text.slice(from, to),
 });
+
+/** Divides an unlisted hyphenated word into its longest listed runs: "U-Bahn-Station" into "U-Bahn" and "Station". */
+export function splitAtHyphens(word: Word, isListed: (text: string) => boolean): Word[] {
+  let end = word.text.length;
+  while (word.text.lastIndexOf('-', end - 1) > 0 && !isListed(word.text.slice(0, end))) {
+    end = word.text.lastIndexOf('-', end - 1);
+  }
+  return end === word.text.length ? [word] : [partOf(word, 0, end), ...splitAtHyphens(partOf(word, end + 1), isListed)];
+}

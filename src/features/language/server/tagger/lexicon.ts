@@ -1,4 +1,4 @@
-import type { Pos } from '../../../../shared/model/tokens';
+import { PARTS_OF_SPEECH } from '../../../../shared/model/tokens';
 import type { Lexicon, Parse } from './grammar';
 
 /** Stands between a spelling and its parses, and between the fields of a parse. */
@@ -49,9 +49,15 @@ export function readLexicon(bytes: Uint8Array): Lexicon {
 
 function readParse(key: string, record: string): Parse {
   const number = (at: number) => record.charCodeAt(at) - ZERO_CODE;
-  const [ending = '', pos, inflection = ''] = record.slice(3).split(SEPARATOR);
-  const lemma = key.slice(number(1), key.length - number(2)) + ending;
-  return { lemma, pos: pos as Pos, inflection, rarity: number(0), derivation: '' };
+  const posAt = record.indexOf(SEPARATOR, 3) + 1;
+  const inflectionAt = record.indexOf(SEPARATOR, posAt) + 1;
+  return {
+    lemma: key.slice(number(1), key.length - number(2)) + record.slice(3, posAt - 1),
+    pos: PARTS_OF_SPEECH.find((pos) => record.startsWith(pos, posAt)) ?? 'X',
+    inflection: record.slice(inflectionAt, -1),
+    rarity: number(0),
+    derivation: '',
+  };
 }
 
 /** Parses an unlisted word like the listed words that end most like it. */

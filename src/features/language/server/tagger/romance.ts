@@ -1,19 +1,27 @@
-import { converted, derive, type Lexicon, type Parse, type TaggedWord } from './grammar';
+import type { Pos } from '../../../../shared/model/tokens';
+import { converted, derive, type Grammar, type Lexicon, type Parse, type TaggedWord } from './grammar';
 
 /** In Spanish, French and Portuguese a participle may be an adjective, and adjectives and nouns trade places. */
-export function convertRomance(parse: Parse, key: string, masculineOfParticiple: (key: string) => string): Parse[] {
-  const singular = parse.inflection.includes('pl') ? key.replace(/s$/, '') : key;
-  if (parse.pos === 'VERB' && parse.inflection.startsWith('part')) {
-    return [converted(parse, 'ADJ', masculineOfParticiple(key)), converted(parse, 'NOUN', singular)];
-  }
-  if (parse.pos === 'ADJ') return [converted(parse, 'NOUN', parse.inflection.includes('fem') ? singular : parse.lemma)];
-  return parse.pos === 'NOUN' ? [converted(parse, 'ADJ')] : [];
+export function romanceConversions(masculineOf: (key: string) => string): NonNullable<Grammar['convert']> {
+  return (parse, key, lexicon) => {
+    const singular = parse.inflection.includes('pl') ? key.replace(/s$/, '') : key;
+    const isListedAs = (wanted: Pos) => lexicon(key).some(({ pos }) => pos === wanted);
+    if (parse.pos === 'VERB' && parse.inflection.startsWith('part')) {
+      return [converted(parse, 'ADJ', masculineOf(key)), converted(parse, 'NOUN', singular)];
+    }
+    if (parse.pos === 'ADJ')
+      return [converted(parse, 'NOUN', parse.inflection.includes('fem') ? singular : parse.lemma)];
+    if (parse.pos !== 'NOUN' || isListedAs('ADJ')) return [];
+    const masculine = parse.lemma.endsWith('a') ? masculineOf(parse.lemma) : parse.lemma;
+    const isPair = lexicon(masculine).some(({ pos }) => pos === 'NOUN' || pos === 'ADJ');
+    return [converted(parse, 'ADJ', isPair ? masculine : parse.lemma)];
+  };
 }
 
 /** Plurals of unlisted compounds whose first part inflects too: "pays-membres", "cidades-sede". */
 export function compoundPlurals(key: string, lexicon: Lexicon): Parse[] {
   const parts = key.split('-');
-  if (parts.length < 2) return [];
+  if (parts.length < 2 || key.startsWith('pós-')) return [];
   const singularOf = (part = '') =>
     lexicon(part).find(
       ({ pos, inflection, rarity }) => /NOUN|ADJ/.test(pos) && inflection.includes('pl') && rarity <= 1,
@@ -27,4 +35,14 @@ export function compoundPlurals(key: string, lexicon: Lexicon): Parse[] {
 /** Verbs that never occur without their pronoun have it in their dictionary form, whichever form is tapped. */
 export function markReflexives(words: TaggedWord[], verbs: ReadonlySet<string>, mark: (verb: string) => string): void {
   for (const word of words) if (word.pos === 'VERB' && verbs.has(word.lemma)) word.lemma = mark(word.lemma);
+}
+
+/** "Ser" and "ir" share their past tenses ("fue", "foi"). Only "ir" follows a reflexive pronoun or leads somewhere. */
+export function recogniseIr(words: TaggedWord[], lexicon: Lexicon, cues: { before: RegExp; after: RegExp }): void {
+  words.forEach((word, at) => {
+    if (word.lemma !== 'ser' || !lexicon(word.key).some(({ lemma }) => lemma === 'ir')) return;
+    if (cues.before.test(words[at - 1]?.key ?? '') || cues.after.test(words[at + 1]?.key ?? '')) {
+      Object.assign(word, { lemma: 'ir', pos: 'VERB' });
+    }
+  });
 }

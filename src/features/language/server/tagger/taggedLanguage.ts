@@ -5,10 +5,10 @@ import type { Lang } from '../../../../shared/model/languages';
 import { packagePath } from '../../../../shared/server/packagePath';
 import type { Language } from '../language';
 import { chooseParses, sumWeights } from './chooseParses';
-import { describeWord, ownFeatures, WEIGHT_COUNT, type Spelling } from './features';
+import { describeWord, ownFeatures, WEIGHT_COUNT, WEIGHT_SCALE, type Spelling } from './features';
 import { keyOf, type Grammar, type Lexicon, type Parse, type TaggedWord } from './grammar';
 import { readLexicon } from './lexicon';
-import { knownParses, parseWord, spellLemma } from './parseWord';
+import { isLowerCaseName, knownParses, parseWord, spellLemma } from './parseWord';
 import { readSentence } from './readSentence';
 
 /** What training yields. On disk it is the weights, then the additions as JSON. */
@@ -18,7 +18,9 @@ export interface Model {
   additions: [string, Parse[]][];
 }
 
-const REMEMBERED_SPELLINGS = 4000;
+const REMEMBERED_SPELLINGS = 8000;
+/** No sentence makes up for a parse that is this far behind on its own, so it is dropped at once. */
+const MOST_HELP_FROM_CONTEXT = 6 * WEIGHT_SCALE;
 
 export const assetPath = (lang: Lang, kind: 'lexicon' | 'tagger'): string =>
   packagePath('assets', 'language', `${lang}.${kind}.br`);
@@ -58,11 +60,16 @@ export function taggedLanguage(
     memoMethod(text) {
       const spelling = describeAnew(text);
       for (const choice of spelling.choices) choice.ownScore = sumWeights(weights, ownFeatures(spelling, choice));
+      const hopeless = Math.max(...spelling.choices.map(({ ownScore }) => ownScore)) - MOST_HELP_FROM_CONTEXT;
+      spelling.choices = spelling.choices.filter(({ ownScore }) => ownScore > hopeless);
       return spelling;
     },
   });
   const reader = { grammar, lexicon, describe: (text: string) => spellings.get(text) ?? spellings.memo(text) };
-  const isKnown = (key: string) => !/\p{L}/u.test(key) || knownParses(key, grammar, lexicon).length > 0;
+  function isKnown(text: string): boolean {
+    const parses = knownParses(keyOf(grammar, text), grammar, lexicon);
+    return !/\p{L}/u.test(text) || parses.some((parse) => !isLowerCaseName(parse, text));
+  }
 
   return {
     tokenize(sentence, scanned) {
@@ -75,7 +82,7 @@ export function taggedLanguage(
       places.forEach(({ word, spelling: { key } }, at) => {
         const parse = chosen[at]?.parse;
         if (!word || !parse) return;
-        const lemma = (grammar.spell ?? spellLemma)(parse, word.text);
+        const lemma = (grammar.spell ?? spellLemma)(parse, word.text).normalize('NFC');
         const next = places[at + 1];
         const pause = next?.word ? '' : (next?.spelling.key ?? '.');
         words.push({
@@ -94,12 +101,9 @@ export function taggedLanguage(
       );
     },
 
-    knows(surface) {
-      const key = keyOf(grammar, surface);
-      // The hyphen stands for the clitic that some verb forms only occur with ("vendê-lo").
-      return (
-        isKnown(key) || isKnown(`${key}-`) || isKnown(`-${key}`) || (key.includes('-') && key.split('-').every(isKnown))
-      );
-    },
+    // The added hyphens stand for what a form only occurs with: "vendê" and "lo" in "vendê-lo".
+    knows: (surface) =>
+      [surface, `${surface}-`, `-${surface}`].some(isKnown) ||
+      (surface.includes('-') && surface.split('-').every(isKnown)),
   };
 }

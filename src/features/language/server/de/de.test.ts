@@ -1,0 +1,60 @@
+import { knows, textsOf, wordsOf } from '../../../../../test/language/analysed';
+import { expectTaps } from '../../../../../test/language/taps';
+
+describe('separable verbs', () => {
+  test.each([
+    ['Die Stadt stellt den Plan am Montag vor.', 'stellt … vor: vorstellen'], // de-separable
+    ['Wann stehst du auf?', 'stehst … auf: aufstehen'],
+    ['Ruf mich morgen an!', 'Ruf … an: anrufen'],
+    ['Steig schnell ein!', 'Steig … ein: einsteigen'],
+    ['Regierung lehnt Vorschlag ab', 'lehnt … ab: ablehnen'],
+    ['Sie bereitet sich auf die Prüfung vor.', 'bereitet … vor: vorbereiten'],
+    ['Er stellt den Plan, der neu ist, vor.', 'stellt … vor: vorstellen'],
+    ['Das Fest findet am 3. Mai statt.', 'findet … statt: stattfinden'],
+    ['„Wir geben nicht auf“, sagte sie.', 'geben … auf: aufgeben'],
+    ['Sie fängt an zu lachen.', 'fängt … an: anfangen'],
+    ['Er kam gestern zurück nach Hause.', 'kam … zurück: zurückkommen'],
+    ['Sie führt neue Regeln ein und schafft alte ab.', 'führt … ein: einführen; schafft … ab: abschaffen'],
+    ['Ich warte auf den Bus.', ''],
+    ['Das Licht ist aus.', ''],
+    ['Er lernt es nach und nach.', ''],
+  ])('%s', async (sentence, expected) => {
+    const words = await wordsOf('de', sentence);
+    const pairs = words.flatMap(({ head, text, lemma }) => {
+      const stem = words[head ?? -1];
+      if (stem) expect(stem.lemma).toBe(lemma);
+      return stem ? [`${stem.text} … ${text}: ${lemma}`] : [];
+    });
+    expect(pairs.join('; ')).toBe(expected);
+  });
+});
+
+test.each([
+  ['de-soft-hyphen', 'Die [Ver\u00adkehrs\u00adwende|Verkehrswende] kostet viel.'],
+  ['de-noun-case', 'Wir [essen|essen|VERB] früh, denn das [Essen|Essen|NOUN] ist fertig.'],
+  ['a verb that begins a sentence', '[Leben|leben|VERB] Sie gern? Das [Leben|Leben|NOUN] ist schön.'],
+  [
+    'joined forms of separable verbs',
+    'Sie hat [angerufen|anrufen], um [abzusagen|absagen], weil er [mitkommt|mitkommen].',
+  ],
+  [
+    'compounds that no list has',
+    'Die [Klimaschutzgesetze|Klimaschutzgesetz] gelten für [Fahrradparkhäuser|Fahrradparkhaus].',
+  ],
+  ['an adjective that looks like a verb form', 'Das Haus ist viel [wert|wert].'],
+  ['a second past tense', 'Das Bild [hing|hängen] dort.'],
+  ['comparison', 'Die [Bäume|Baum] sind [höher|hoch] als die [ältesten|alt] Häuser.'],
+  ['a verb that is always reflexive', 'Er [befand|sich befinden] sich im Haus.'],
+  ['a headline in capitals', 'NEUE [REGELN|Regel] FÜR [KINDER|Kind]'],
+])('%s', (_name, marked) => expectTaps('de', marked));
+
+test('divides a compound of the moment, but not a word of the dictionary', async () => {
+  expect(await textsOf('de', 'Brexit-Abstimmung, E-Mail, U-Bahn-Fahrplan, 20-jährige')).toEqual(
+    'Brexit Abstimmung E-Mail U-Bahn Fahrplan 20-jährige'.split(' '),
+  );
+});
+
+test('knows compounds of real words, but not invented words', async () => {
+  expect(await knows('de', 'Fahrradparkhäuser')).toBe(true);
+  expect(await knows('de', 'Tactiken')).toBe(false);
+});

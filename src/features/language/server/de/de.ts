@@ -1,0 +1,97 @@
+import type { Language } from '../language';
+import { converted, derive, splitAtHyphens, type Grammar, type Lexicon, type Parse } from '../tagger/grammar';
+import { isLowerCase, spellLemma, withCapitalsOf } from '../tagger/parseWord';
+import { taggedLanguage } from '../tagger/taggedLanguage';
+import { wordSet } from '../wordSet';
+import { linkSeparableVerbs, PARTICLES } from './separableVerbs';
+
+const ALWAYS_REFLEXIVE = wordSet(`
+  auskennen bedanken beeilen befinden begnügen bemühen benehmen besinnen bewerben eignen einmischen entschließen
+  ereignen erholen erkälten erkundigen schämen sehnen verhalten verirren verlieben verspäten weigern`);
+
+const SHORTEST_PART = 3;
+const LONGEST_PART = 24;
+
+/** Whether a compound can begin with the text: a word with its joining letters, or two such words. */
+function isModifier(text: string, lexicon: Lexicon): boolean {
+  if (text.endsWith('-') || /^(\d+|un|ur|ex|öko|bio)$/.test(text)) return true;
+  const isWord = (part: string) =>
+    part.length >= SHORTEST_PART &&
+    [part, part.replace(/s$/, ''), `${part}e`, `${part}en`, `${part}n`].some((stem) => lexicon(stem).length > 0);
+  if (isWord(text)) return true;
+  for (let at = SHORTEST_PART + 1; at < text.length - SHORTEST_PART; at++) {
+    if (isWord(text.slice(at)) && isWord(text.slice(0, at))) return true;
+  }
+  return false;
+}
+
+function joinedParses(front: string, last: string, lexicon: Lexicon): Parse[] {
+  const heads = lexicon(last);
+  const particle = front.replace(/(?<=.)zu$/, '');
+  const verbs = PARTICLES.has(particle) ? heads.filter(({ pos }) => pos === 'VERB') : [];
+  const separable = verbs.map((verb) => derive(verb, 'particle', { lemma: particle + verb.lemma }));
+
+  const nominal = heads.filter(
+    ({ pos, inflection }) => pos === 'NOUN' || pos === 'ADJ' || (inflection === 'part' && verbs.length === 0),
+  );
+  if (nominal.length === 0 || !isModifier(front, lexicon)) return separable;
+  const joined = nominal.map((head) =>
+    derive(head, 'compound', head.pos === 'VERB' ? { pos: 'ADJ', lemma: front + last } : { lemma: front + head.lemma }),
+  );
+  return [...separable, ...joined];
+}
+
+/** A compound inflects as its last part does. The longest last part that follows real words is taken. */
+function compounds(key: string, lexicon: Lexicon): Parse[] {
+  const earliest = Math.max(2, key.lastIndexOf('-') + 1, key.length - LONGEST_PART);
+  for (let at = earliest; at <= key.length - SHORTEST_PART; at++) {
+    const parses = joinedParses(key.slice(0, at), key.slice(at), lexicon);
+    if (parses.length > 0) return parses;
+  }
+  return [];
+}
+
+function parse(key: string, lexicon: Lexicon): Parse[] {
+  const listed = lexicon(key);
+  if (listed.length > 0) return listed;
+  const swiss = key.includes('ss') ? lexicon(key.replace(/ss(?!.*ss)/, 'ß')) : lexicon(key.replaceAll('ß', 'ss'));
+  if (swiss.length > 0) return swiss;
+  return key.endsWith("'s") ? lexicon(key.slice(0, -2)) : compounds(key, lexicon);
+}
+
+function convert(parse: Parse, key: string): Parse[] {
+  if (parse.pos === 'VERB' && parse.inflection === 'inf') return [converted(parse, 'NOUN', key)];
+  if (parse.pos !== 'ADJ') return [];
+  if (!parse.inflection.endsWith('+')) return [converted(parse, 'ADV'), converted(parse, 'NOUN', key)];
+  return [converted(parse, 'NOUN', key.replace(/e[mnrs]$/, 'e'))];
+}
+
+function spell(parse: Parse, text: string): string {
+  if (parse.pos !== 'NOUN') return spellLemma(parse, text);
+  const isShouted = text.length > 5 && !text.includes('-') && text === text.toUpperCase();
+  const lemma = isShouted ? parse.lemma : withCapitalsOf(text, parse.lemma);
+  return lemma.replace(/^\p{Ll}|(?<=-)\p{Ll}(?=[^-]*$)/gu, (letter) => letter.toUpperCase());
+}
+
+export const german: Grammar = {
+  lang: 'de',
+  script: /\p{sc=Latin}/u,
+  auxiliaries: ['sein', 'haben', 'werden', 'können', 'müssen', 'sollen', 'wollen', 'dürfen', 'mögen'],
+  fits: ({ pos }, text) => pos !== 'NOUN' || !isLowerCase(text),
+  // Compounds of the moment ("Brexit-Abstimmung") are learnt by their parts. Names and "20-jährig" stay whole.
+  split(word, _sentence, lexicon) {
+    const last = /-(\p{Lu}[^-]{2,})$/u.exec(word.text)?.[1]?.toLowerCase();
+    const endsInNoun = last && parse(last, lexicon).some(({ pos, rarity }) => pos === 'NOUN' && rarity <= 2);
+    return endsInNoun ? splitAtHyphens(word, (text) => lexicon(text.toLowerCase()).length > 0) : [word];
+  },
+  parse,
+  convert,
+  spell,
+  finish(words, lexicon) {
+    linkSeparableVerbs(words, lexicon);
+    for (const word of words)
+      if (word.pos === 'VERB' && ALWAYS_REFLEXIVE.has(word.lemma)) word.lemma = `sich ${word.lemma}`;
+  },
+};
+
+export const loadLanguage = (): Language => taggedLanguage(german);

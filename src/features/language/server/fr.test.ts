@@ -1,0 +1,45 @@
+import { textsOf } from '../../../../test/language/analysed';
+import { expectTaps } from '../../../../test/language/taps';
+
+test.each([
+  [
+    'fr-elision',
+    "Lorsqu’il pleut, l’autoroute n'ouvre qu’à midi.",
+    "Lorsqu’ il pleut l’ autoroute n' ouvre qu’ à midi",
+  ],
+  [
+    'other elisions',
+    "Puisqu'elle s'en va jusqu'à l'« usine », D'ACCORD.",
+    "Puisqu' elle s' en va jusqu' à l' usine D' ACCORD",
+  ],
+  ['fr-inner-apostrophe', "Aujourd’hui, quelqu'un a fermé le pont.", "Aujourd’hui quelqu'un a fermé le pont"],
+  [
+    'both kinds of apostrophe',
+    "Jusqu'aujourd'hui, la presqu'île, c'est-à-dire",
+    "Jusqu' aujourd'hui la presqu'île c'est-à-dire",
+  ],
+  ['fr-hyphen', 'Le centre-ville rouvre, dit-elle.', 'Le centre-ville rouvre dit elle'],
+  [
+    'other pronouns after a hyphen',
+    "Y a-t-il un rendez-vous ? Donne-le-moi, allons-y, va-t'en.",
+    "Y a il un rendez-vous Donne le moi allons y va t' en",
+  ],
+  ['ci and là', 'Ce jour-là, celui-ci est peut-être venu.', 'Ce jour là celui-ci est peut-être venu'],
+])('%s', async (_name, sentence, words) => {
+  expect(await textsOf('fr', sentence)).toEqual(words.split(' '));
+});
+
+test.each([
+  ['elided words', "[S'|si|SCONJ]il [n'|ne]aime pas [l'|le|DET][été|été|NOUN], il [s'|se|PRON]en [va|aller]."],
+  [
+    'homographs',
+    'Elle [porte|porter|VERB] un sac et [ferme|fermer|VERB] la [porte|porte|NOUN] de la [ferme|ferme|NOUN].',
+  ],
+  ['verbs that are always reflexive', "Je me [souviens|se souvenir] qu'il s'est [évanoui|s'évanouir]."],
+  [
+    'irregular and compound plurals',
+    'Les [grands-mères|grand-mère] ont des [yeux|œil] [bleus|bleu] et des [oeufs|œuf].',
+  ],
+  ['a capital without its accent', "L'[Ecole|école] ouvre."],
+  ['a question', 'Que [bois|boire|VERB]-[tu|tu|PRON] ?'],
+])('%s', (_name, marked) => expectTaps('fr', marked));

@@ -1,0 +1,30 @@
+import { knows } from '../../../../test/language/analysed';
+import { expectTaps } from '../../../../test/language/taps';
+
+test.each([
+  ['pt-clitic', 'O governo vai [vendê|vender]-[lo|o|PRON] na [quarta-feira|quarta-feira].'],
+  [
+    'other verbs that lose a consonant',
+    'Vão [comprá|comprar]-la e [abri|abrir]-la. Ele [fê|fazer]-lo. [Encontramo|encontrar]-nos cá.',
+  ],
+  [
+    'verbs that keep their form',
+    '[Diga|dizer]-[me|me|PRON] se [chamam|chamar]-[no|o|PRON] de herói e se ele [pôs|pôr]-se a rir.',
+  ],
+  ['a pronoun inside the verb', '[Dar-te-ei|dar] um livro e [fá-lo-ei|fazer] hoje.'],
+  [
+    'compounds stay whole',
+    'Às [segundas-feiras|segunda-feira] o [bem-te-vi|bem-te-vi] pousa no [guarda-chuva|guarda-chuva].',
+  ],
+  ['a prefix is no plural', 'São dias [pós-olímpicos|pós-olímpico].'],
+  ['elision', "Quero um copo [d'|de][água|água]."],
+  ['plurals', 'Os [cidadãos|cidadão] [alemães|alemão] dos [hotéis|hotel] visitam outros [países|país].'],
+  ['ir and ser', '[Fomos|ir] ao cinema e o filme [foi|ser] bom.'],
+  ['homographs', 'Eu [trabalho|trabalhar|VERB] em [casa|casa|NOUN] e gosto [do|do|ADP] meu [trabalho|trabalho|NOUN].'],
+  ['a verb that is always reflexive', 'Ela se [queixa|queixar-se] do barulho.'],
+])('%s', (_name, marked) => expectTaps('pt', marked));
+
+test('knows a verb that is shortened before its pronoun', async () => {
+  expect(await knows('pt', 'vendê-lo')).toBe(true);
+  expect(await knows('pt', 'blorvê-lo')).toBe(false);
+});
