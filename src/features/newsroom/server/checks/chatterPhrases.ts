@@ -25,7 +25,7 @@ export const CHATTER_PHRASES: Record<Lang, Phrases> = {
   es: {
     task: 'traduc|traduj|reescri|simplific|versión|texto|artículo|párrafo|resumen|nivel',
     pointer:
-      'aquí (?:está|tienes?|te|va|le)|a continuación|he (?:traducido|reescrito|simplificado|mantenido|usado|adaptado)|esta (?:es la )?traducción|este texto',
+      'aquí (?:está|tienes?|te|va|le)|a continuación|he (?:traducido|reescrito|simplificado|mantenido|usado|adaptado)|esta (?:es la )?traducción|claro, |este texto',
     aside:
       'como (?:una? )?(?:modelo de lenguaje|ia,|inteligencia artificial,)|espero que (?:esto|te|le|esta)|av[ií]s[ae]me|házmelo saber|no dudes? en|si necesitas|quieres que|lo siento, (?:pero )?no puedo',
     label: 'claro|por supuesto|nota(?: del traductor)?|traducción|título|titular|párrafo \\d+|respuesta',
@@ -49,7 +49,7 @@ export const CHATTER_PHRASES: Record<Lang, Phrases> = {
   pt: {
     task: 'tradu|reescr|simplific|versão|texto|artigo|parágrafo|resumo|nível',
     pointer:
-      'aqui (?:está|estão|vai)|segue (?:a|o|abaixo)|a seguir|eis |traduzi |reescrevi|simplifiquei|mantive|esta (?:é a )?tradução|este texto',
+      'aqui (?:está|estão|vai)|segue (?:a|o|abaixo)|a seguir|eis |traduzi |reescrevi|simplifiquei|mantive|esta (?:é a )?tradução|claro, |este texto',
     aside:
       'como (?:uma? )?(?:modelo de linguagem|ia,|inteligência artificial,)|espero (?:que (?:isso|isto|ajude|esta tradução)|ter ajudado)|me avise|avise-me|se (?:você )?precisar de|quer que eu|(?:desculpe|sinto muito), (?:mas )?não posso',
     label:

@@ -109,6 +109,7 @@ test.each([
   ['untranslated', 'es', 'antes de la noche', 'before the evening'],
   ['untranslated', 'zh', '很多家庭来参观', '很多 families came to 参观'],
   ['untranslated', 'de', STORY.de[0], STORY.en[0]],
+  ['untranslated', 'es', STORY.es[0], 'La Ciudad Opens Una New Library'],
   ['chatter', 'es', 'La alcaldesa', 'Aquí tienes la traducción: La alcaldesa'],
   ['chatter', 'ru', 'книг.', 'книг. (Примечание: числа не изменены.)'],
   ['chatter', 'ar', 'المساء.', 'المساء. I hope this helps!'],

@@ -27,7 +27,8 @@ function unknownRun({ words }: Part, { lang, analyser }: Reader, isGiven: (word:
       !/\p{N}/u.test(word.surface) &&
       zipf(word.surface) === 0 &&
       // Compounding and affixes can explain almost any string, so a known word must also be in use.
-      (!analyser.knows(word.surface, word) || (writesSpaces(lang) && zipf(word.lemma) === 0)) &&
+      (!analyser.knows(word.surface, word) ||
+        (writesSpaces(lang) && !word.lemma.includes('-') && zipf(word.lemma) === 0)) &&
       !isRunTogether(word.surface, lang) &&
       !isGiven(word),
   );

@@ -38,11 +38,31 @@ function isUnchangedHeadline({ headline, lang }: Passage, original: Passage): bo
   );
 }
 
+/** Capitals hide ordinary words in a headline, but the original has them in lower case. */
+function capitalisedLeftOver({ headline, analyser }: Passage, original: Passage): Word[] | undefined {
+  const ordinary = new Set(original.words.filter(isOrdinary).map(({ surface }) => surface));
+  const isLeft = (word: Word) => {
+    const plain = word.surface.toLowerCase();
+    return (
+      isCapitalised(word) &&
+      !word.quoted &&
+      ordinary.has(plain) &&
+      !original.text.includes(word.surface) &&
+      !analyser.knows(plain, word)
+    );
+  };
+  const left = headline.words.filter(isLeft);
+  return left.length >= 2 ? left : undefined;
+}
+
+function headlineLeftOver(text: Passage, original: Passage): Word[] | undefined {
+  return isUnchangedHeadline(text, original) ? text.headline.words : capitalisedLeftOver(text, original);
+}
+
 export function checkUntranslated({ text, original }: Draft): Fault[] {
   if (!original || original.lang === text.lang) return [];
   return text.parts.flatMap((part) => {
-    const words =
-      part === text.headline && isUnchangedHeadline(text, original) ? part.words : leftOver(part, text, original);
+    const words = (part === text.headline && headlineLeftOver(text, original)) || leftOver(part, text, original);
     if (!words) return [];
     const name = LANGUAGE_FACTS[text.lang].englishName;
     return {

@@ -18,7 +18,11 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
   const isGiven = (word: Word) =>
     text.parts.some((each) => each.words.some((same) => same.surface === word.surface && given.has(same, each)));
   const isTranslation = text.lang !== source.lang;
-  const places = placesIn(part.words, text.lang);
+  const isCurrency = ({ end }: Word) => part.text[end] === '$';
+  const places = placesIn(
+    part.words.filter((word) => !isCurrency(word)),
+    text.lang,
+  );
   const addedPlaces = places.filter(
     ({ id, words }) =>
       isRegionCode(id) &&
@@ -42,7 +46,7 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
     isAcronym(word) &&
     (lostAcronym || word.surface.endsWith('s') || loadFrequency(source.lang)(word.surface) < USED_ZIPF);
   const added = namesIn(part, text, isTranslation).filter(
-    (word) => !placeWords.has(word) && !isOwnInitials(word) && !isGiven(word),
+    (word) => !placeWords.has(word) && !isCurrency(word) && !isOwnInitials(word) && !isGiven(word),
   );
   return [...addedPlaces.map(({ words }) => textOf(part, words)), ...added.map(({ surface }) => surface)];
 }

@@ -8,7 +8,7 @@ const SHORTEST_STEM = 4;
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const CONTINENTS = ['002', '142', '009', '419'];
 const REGIONS = [...LETTERS.flatMap((first) => LETTERS.map((second) => first + second)), ...CONTINENTS].filter(
-  (code) => new Intl.Locale('und', { region: code }).region === code && !/^(?:ZZ|X.|QO|EZ)$/.test(code),
+  (code) => new Intl.Locale('und', { region: code }).region === code && !/^(?:ZZ|X.|QO|EZ|MF|SX)$/.test(code),
 );
 
 /** "US" is not "us", nor "WHO" "who". */

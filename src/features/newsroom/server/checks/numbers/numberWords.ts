@@ -78,7 +78,7 @@ function buildLexicon(lang: Lang) {
 
 const lexicons = new Map<Lang, ReturnType<typeof buildLexicon>>();
 
-/** The number that a word names. A form known only by its stem may be another word, so it only hints. */
+/** The number that a word names. A short form known only by its stem may be another word, so it only hints. */
 export function numberWord(word: string, lang: Lang): NumberWord | undefined {
   const lexicon = lexicons.get(lang) ?? buildLexicon(lang);
   lexicons.set(lang, lexicon);
@@ -86,7 +86,10 @@ export function numberWord(word: string, lang: Lang): NumberWord | undefined {
   const listed = forms.map((form) => lexicon.exact.get(foldWord(form))).find(Boolean);
   if (listed) return listed;
   const inflected = forms.map((form) => lexicon.stems.get(stem(form, lang))).find(Boolean);
-  if (inflected) return inflected.role === 'cardinal' && lang !== 'ar' ? { ...inflected, role: 'hint' } : inflected;
+  if (inflected)
+    return inflected.role === 'cardinal' && lang !== 'ar' && inflected.value < 200
+      ? { ...inflected, role: 'hint' }
+      : inflected;
   return lang === 'de' || lang === 'ru' ? compoundHead(foldWord(word), lexicon.exact) : undefined;
 }
 

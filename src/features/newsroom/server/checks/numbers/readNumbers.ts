@@ -156,7 +156,9 @@ export function readNumbers(written: string, lang: Lang): Mention[] {
   const groups: Term[][] = [];
   for (const term of readTerms(text, lang)) {
     const previous = groups.at(-1)?.at(-1);
-    if (previous && continues(previous, term, text, lang)) groups.at(-1)?.push(term);
+    // A figure ends with its scale: "1.7 million four-year-olds".
+    const followsFigure = groups.at(-1)?.[0]?.readings && !term.readings && term.role !== 'scale';
+    if (previous && !followsFigure && continues(previous, term, text, lang)) groups.at(-1)?.push(term);
     else groups.push([term]);
   }
   return groups.map((terms) => readGroup(terms, text));
