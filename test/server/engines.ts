@@ -26,9 +26,9 @@ export async function createLocation(engine) {
   return { dataDir, databaseUrl: url.href, remove };
 }
 
-/** A new, migrated database. */
-export async function createDatabase(engine) {
-  const location = await createLocation(engine);
+/** A migrated database, in a new place unless one is given. */
+export async function createDatabase(engine, given) {
+  const location = given ?? (await createLocation(engine));
   const db = await openDatabase(location);
   return { db, location, close: () => db.destroy().finally(location.remove) };
 }

@@ -9,7 +9,7 @@ import { createDatabase } from './engines';
  * `content({db, settings})` gives the content routes, for tests that need them.
  */
 export async function createTestServer(engine, { env = {}, content = () => async () => undefined, ...needs } = {}) {
-  const { db, location, close } = await createDatabase(engine);
+  const { db, location, close } = await createDatabase(engine, needs.location);
   const settings = parseSettings({
     DATA_DIR: location.dataDir,
     DATABASE_URL: location.databaseUrl,

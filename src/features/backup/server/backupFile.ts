@@ -85,7 +85,8 @@ export async function* readBackupFile(file: string, migrations: string[]): Async
     if (!ended) throw new Error('its end is missing');
   } catch (error) {
     if (error instanceof OperatorError) throw error;
-    if (error instanceof Error && 'syscall' in error) throw new OperatorError(`Cannot read ${file}: ${error.message}`);
+    const { syscall, message } = error as NodeJS.ErrnoException;
+    if (syscall) throw new OperatorError(`Cannot read ${file}: ${message}`);
     const cause =
       error instanceof z.ZodError || error instanceof SyntaxError ? 'a line is unreadable' : messageOf(error);
     throw new OperatorError(`${file} is damaged, or is not a backup (${cause}). Nothing was changed.`);

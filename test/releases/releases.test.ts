@@ -1,0 +1,50 @@
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { contentRoutes } from '../../src/config/server/contentRoutes';
+import { restore } from '../../src/features/backup/server/restore';
+import { startSync } from '../../src/features/sync/app/syncEngine';
+import { sqliteFile } from '../../src/shared/server/database/openDatabase';
+import { openTestDatabase } from '../phone/sqliteDatabase';
+import { createLocation, describeOnEachEngine } from '../server/engines';
+import { createTestServer } from '../server/testServer';
+import { postSync } from '../sync/device';
+import { onPhone, onServer } from './whatIsStored';
+
+const releases = readdirSync(__dirname).filter((name) => /^\d/.test(name));
+
+describe.each(releases)('what release %s stored', (release) => {
+  const kept = (name) => path.join(__dirname, release, name);
+  const { user, token, server, phone } = JSON.parse(readFileSync(kept('expected.json'), 'utf8'));
+
+  let api;
+  async function serve(engine, fill) {
+    const location = await createLocation(engine);
+    await fill(location);
+    api = await createTestServer(engine, { location, content: ({ db }) => contentRoutes(db, async () => undefined) });
+  }
+  afterEach(() => api.close());
+
+  test('opens whole on server and phone, and the phone then syncs what it had queued', async () => {
+    await serve('sqlite', ({ dataDir }) => copyFileSync(kept('server.db'), sqliteFile(dataDir)));
+    expect(await onServer(api, token)).toMatchObject(server);
+
+    const file = path.join(api.location.dataDir, 'phone.db');
+    copyFileSync(kept('phone.db'), file);
+    const db = await openTestDatabase({ userId: user.id, file });
+    expect(await onPhone(db)).toMatchObject(phone);
+
+    const sync = startSync({ db, send: (request) => postSync(api, token, request), onStatus: () => undefined });
+    expect(await sync.syncNow()).toBe(true);
+    await sync.stop().then(db.close);
+    const { cards, reviewLogs, profile } = phone;
+    expect(reviewLogs.length).toBeGreaterThan(server.reviewLogs.length);
+    expect(await onServer(api, token)).toMatchObject({ cards, reviewLogs, profile });
+  });
+
+  describeOnEachEngine('its backup', (engine) => {
+    test('restores whole', async () => {
+      await serve(engine, (location) => restore(location, kept('server.backup'), new Date()));
+      expect(await onServer(api, token)).toMatchObject(server);
+    });
+  });
+});
