@@ -43,7 +43,14 @@ module.exports = typescript.config(
         { object: 'Intl', property: 'ListFormat', message: notOnHermes },
         { property: 'toSorted', message: notOnHermes },
       ],
-      'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: notOnHermes }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: notOnHermes },
+        {
+          selector: 'ImportDeclaration[source.value="zod"][importKind="value"] > ImportSpecifier[imported.name="z"]',
+          message: 'Write `import * as z`: the named import keeps all of zod in the web build.',
+        },
+      ],
     },
   },
 );

@@ -1,18 +1,9 @@
 const { execFileSync } = require('node:child_process');
 const { chmodSync, mkdtempSync, rmSync } = require('node:fs');
-const { createServer } = require('node:net');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { findPostgres } = require('./findProgram');
-
-function freePort() {
-  return new Promise((resolve) => {
-    const probe = createServer().listen(0, '127.0.0.1', () => {
-      const { port } = probe.address();
-      probe.close(() => resolve(port));
-    });
-  });
-}
+const { freePort } = require('./freePort');
 
 /** The address of TEST_DATABASE_URL, or of a PostgreSQL that lasts as long as this process; undefined without either. */
 async function temporaryPostgres() {
@@ -39,4 +30,4 @@ async function temporaryPostgres() {
   return `postgres://postgres@127.0.0.1:${port}/postgres`;
 }
 
-module.exports = { freePort, temporaryPostgres };
+module.exports = { temporaryPostgres };

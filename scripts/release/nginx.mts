@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { eventually } from '../../e2e/support/eventually';
-import { freePort } from '../temporaryPostgres.js';
+import { freePort } from '../freePort.js';
 
 /** nginx on loopback in front of the servers, set up as docs/server.md shows. */
 export async function startNginx(folder: string, serverUrls: string[]) {

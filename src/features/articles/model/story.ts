@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { categorySchema } from '../../../shared/model/categories';
 import { daySchema, isoTimeSchema } from '../../../shared/model/time';
 import { versionSchema } from './version';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { langSchema } from '../../../shared/model/languages';
 import { levelSchema } from '../../../shared/model/levels';
 import { daySchema } from '../../../shared/model/time';

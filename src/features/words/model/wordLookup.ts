@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { posSchema } from '../../../shared/model/tokens';
 
 export const wordLookupSchema = z.object({
