@@ -34,7 +34,9 @@ function isUnchangedHeadline({ headline, lang }: Passage, original: Passage): bo
   return (
     !areNeighbours &&
     headline.text === original.headline.text &&
-    original.headline.words.filter(isTranslatable).length >= 2
+    original.headline.words.filter(isTranslatable).length >= 2 &&
+    // Names and a score alone have nothing to translate.
+    original.headline.words.some((word) => isOrdinary(word) || word.pos === 'VERB')
   );
 }
 
