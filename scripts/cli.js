@@ -8,5 +8,10 @@ if (major < 20 || (major === 20 && minor < 19)) {
 }
 install();
 build();
+
+// A signal to npm ends only the shell between it and us, which would leave a server running unseen.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 200).unref();
+
 process.argv[1] = require.resolve('../dist/server/newsvocab.js');
 require(process.argv[1]);
