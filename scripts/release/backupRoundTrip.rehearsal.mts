@@ -10,7 +10,7 @@ import { contentsOf } from '../../test/server/contents';
 import { createLocation } from '../../test/server/engines';
 import { createDevice, downloadAll, postSync } from '../../test/sync/device';
 import { wordToSave } from '../../test/sync/words';
-import { newsvocab, passed } from './command.mts';
+import { newsvocab, passed } from '../../e2e/support/command';
 
 const ENGINES = ['sqlite', 'postgres'];
 

@@ -4,7 +4,7 @@ import { SPANISH_BEGINNER } from '../../e2e/support/device';
 import { startServer } from '../../e2e/support/server';
 import { packagePath } from '../../src/shared/server/packagePath';
 import { startStandInModel } from '../../test/model/standInModel';
-import { passed, run } from './command.mts';
+import { passed, run } from '../../e2e/support/command';
 
 const SCHEMATHESIS = process.env.SCHEMATHESIS ?? packagePath('.cache/venv/bin/schemathesis');
 const ENDS_THE_SESSION = ['/account', '/auth/sign-out'];

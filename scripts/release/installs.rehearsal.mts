@@ -9,7 +9,7 @@ import { startServer } from '../../e2e/support/server';
 import { packagePath } from '../../src/shared/server/packagePath';
 import { startStandInModel } from '../../test/model/standInModel';
 import { LIBRARY_STORY, storyFile } from '../../test/model/stories';
-import { newsvocab, passed, run } from './command.mts';
+import { newsvocab, passed, run } from '../../e2e/support/command';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'newsvocab-install-'));
 

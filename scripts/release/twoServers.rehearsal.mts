@@ -11,7 +11,7 @@ import { startStandInModel } from '../../test/model/standInModel';
 import { LIBRARY_STORY, storyFile } from '../../test/model/stories';
 import { createLocation } from '../../test/server/engines';
 import { downloadAll } from '../../test/sync/device';
-import { newsvocab, passed } from './command.mts';
+import { newsvocab, passed } from '../../e2e/support/command';
 import { startNginx } from './nginx.mts';
 
 const location = await createLocation('postgres');
