@@ -1,9 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { messageOf } from '../../shared/server/errors';
+import { packageVersion } from '../../shared/server/packagePath';
 
 // Each command loads only its own code, so that none pays for the others' libraries.
-const program = new Command('newsvocab').description("Learn vocabulary from the day's news.");
+const program = new Command('newsvocab').description("Learn vocabulary from the day's news.").version(packageVersion());
 
 program
   .command('serve')

@@ -1,4 +1,7 @@
-import { parseSettings } from './settings';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { loadEnvFile, parseSettings } from './settings';
 
 test('the defaults are local, and blank values count as unset', () => {
   expect(parseSettings({ PORT: ' ', DATABASE_URL: '' })).toMatchObject({
@@ -18,6 +21,11 @@ test('blank FEEDS means none, which differs from leaving it unset', () => {
 
 test('lists are read as people type them', () => {
   expect(parseSettings({ LANGUAGES: 'EN, es  es,' }).languages).toEqual(['en', 'es']);
+  expect(parseSettings({ FEEDS: 'http://a.test/?in=world,science,http://b.test/ , http://c.test/,' }).feeds).toEqual([
+    'http://a.test/?in=world,science',
+    'http://b.test/',
+    'http://c.test/',
+  ]);
 });
 
 test.each([
@@ -40,6 +48,32 @@ test.each([
   [{ DATABASE_URL: 'mysql://localhost/news' }, 'DATABASE_URL must be a postgres'],
   [{ DATABASE_URL: 'postgres://localhost/news' }, 'SECRET is required'],
   [{ LLM_BASE_URL: 'http://127.0.0.1:11434/v1' }, 'LLM_MODEL is required'],
+  [{ LLM_BASE_URL: 'http://me:secret@127.0.0.1/v1', LLM_MODEL: 'small' }, 'LLM_BASE_URL must hold no user name'],
+  [{ LLM_API_KEY: '“sk-pasted”' }, 'LLM_API_KEY must be one line'],
 ])('%j is named', (environment, message) => {
   expect(() => parseSettings(environment)).toThrow(message);
+});
+
+describe('.env', () => {
+  const TYPED = 'FEEDS=\r\n  \r\nPORT = 8080\r\n  # Ours\r\n\tDATA_DIR=D:\\news\\Übung\r\nHOST=0.0.0.0';
+  let folder: string;
+  beforeEach(() => void (folder = mkdtempSync(path.join(tmpdir(), 'newsvocab-'))));
+  afterEach(() => rmSync(folder, { recursive: true }));
+
+  test.each([
+    ['UTF-8', Buffer.from(TYPED)],
+    ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${TYPED}`)],
+    ["UTF-16, as PowerShell's > writes", Buffer.from(`\ufeff${TYPED}`, 'utf16le')],
+  ])('in %s fills in what the environment leaves unset', (_encoding, bytes) => {
+    const environment = { HOST: '::1' };
+    writeFileSync(path.join(folder, '.env'), bytes);
+    loadEnvFile(path.join(folder, '.env'), environment);
+    expect(environment).toEqual({ FEEDS: '', PORT: '8080', DATA_DIR: 'D:\\news\\Übung', HOST: '::1' });
+  });
+
+  test('may be a folder', () => {
+    const environment = {};
+    loadEnvFile(folder, environment);
+    expect(environment).toEqual({});
+  });
 });

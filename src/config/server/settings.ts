@@ -1,8 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
+import { parse, populate } from 'dotenv';
 import { z } from 'zod';
 import { LANGUAGES, type Lang } from '../../shared/model/languages';
+import { decodeText } from '../../shared/server/decodeText';
 import { OperatorError } from '../../shared/server/errors';
 
 export interface Settings {
@@ -28,8 +29,14 @@ export interface Settings {
   voicesDir: string;
 }
 
-const splitList = (text: string): string[] => text.split(/[\s,]+/).filter(Boolean);
-const listOf = <Item>(item: z.ZodType<Item, string>) => z.string().transform(splitList).pipe(z.array(item));
+/** A comma may also be part of an address, as in `?sections=world,science`. */
+const BETWEEN_ADDRESSES = /[\s,]*\s[\s,]*|,+(?=\w+:\/\/|$)/;
+
+const listOf = <Item>(item: z.ZodType<Item, string>, separator = /[\s,]+/) =>
+  z
+    .string()
+    .transform((text) => text.split(separator).filter(Boolean))
+    .pipe(z.array(item));
 
 function wholeNumber(min: number, max: number) {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -72,7 +79,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
   MEDIASTACK_KEY: z.string().optional(),
   MEDIASTACK_URL: webAddress.optional(),
-  FEEDS: listOf(webAddress).optional(),
+  FEEDS: listOf(webAddress, BETWEEN_ADDRESSES).optional(),
   LANGUAGES: listOf(
     z
       .string()
@@ -82,8 +89,13 @@ const environmentSchema = z.object({
     .refine((languages) => languages.length > 0, 'must name a language')
     .default([...LANGUAGES]),
   STORIES_PER_DAY: wholeNumber(1, 100).default(5),
-  LLM_BASE_URL: webAddress.optional(),
-  LLM_API_KEY: z.string().optional(),
+  LLM_BASE_URL: webAddress
+    .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), 'must hold no user name or password: put the key in LLM_API_KEY')
+    .optional(),
+  LLM_API_KEY: z
+    .string()
+    .regex(/^[ -~]+$/, 'must be one line of ASCII characters')
+    .optional(),
   LLM_MODEL: z.string().optional(),
   LLM_CONCURRENCY: wholeNumber(1, 256).optional(),
   VOICES_DIR: z.string().optional(),
@@ -129,8 +141,16 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   };
 }
 
+/** Adds what the environment leaves unset to it, where the libraries that download models look too. */
+export function loadEnvFile(file: string, environment: NodeJS.ProcessEnv): void {
+  // A folder of that name is a Python environment.
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) return;
+  // Node's own parser loses the setting after an indented comment or a line of spaces.
+  populate(environment, parse(decodeText(readFileSync(file))));
+}
+
 /** From the environment, and from `.env` in the working directory for what it leaves unset. */
 export function loadSettings(): Settings {
-  const file = existsSync('.env') ? parseEnv(new TextDecoder().decode(readFileSync('.env'))) : {};
-  return parseSettings({ ...file, ...process.env });
+  loadEnvFile('.env', process.env);
+  return parseSettings(process.env);
 }

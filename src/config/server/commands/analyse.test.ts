@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { OperatorError } from '../../../shared/server/errors';
 import { analyse } from './analyse';
 
-async function printedFor(lang: string, input: string): Promise<unknown[]> {
+async function printedFor(lang: string, input: string | Buffer): Promise<unknown[]> {
   const lines: string[] = [];
   const stdin = jest.spyOn(process, 'stdin', 'get').mockReturnValue(Readable.from([Buffer.from(input)]) as never);
   const write = jest.spyOn(process.stdout, 'write').mockImplementation((line) => lines.push(String(line)) > 0);
@@ -39,5 +39,11 @@ test('a byte-order mark, CRLF and a missing last line break change nothing', asy
 test('an unknown language lists the known ones', async () => {
   await expect(analyse({ lang: 'xx' })).rejects.toThrow(
     new OperatorError('Unknown language "xx". The languages are en, es, fr, de, pt, ru, zh, ja, hi, ar.'),
+  );
+});
+
+test('UTF-16, as Windows saves it, changes nothing', async () => {
+  expect(await printedFor('en', Buffer.from('\uFEFFA café.\r\n', 'utf16le'))).toEqual(
+    await printedFor('en', 'A café.'),
   );
 });

@@ -1,15 +1,15 @@
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
+import { DecodeStream } from 'encoding-sniffer';
 import type { Analyser } from '../../../features/language/server/analyser';
 import { loadAnalyser } from '../../../features/language/server/loadAnalyser';
 import { isLang, LANGUAGES } from '../../../shared/model/languages';
 import { OperatorError } from '../../../shared/server/errors';
 
 async function* analysedLines(analyser: Analyser): AsyncGenerator<string> {
-  let lineNumber = 0;
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    lineNumber += 1;
-    const text = lineNumber === 1 ? line.replace(/^\uFEFF/, '') : line;
+  // Two bytes tell UTF-16, and waiting for more would hold up a caller who sends a line at a time.
+  const input = process.stdin.pipe(new DecodeStream({ defaultEncoding: 'utf-8', maxBytes: 2 }));
+  for await (const text of createInterface({ input, crlfDelay: Infinity })) {
     const analysis = analyser.analyse(text);
     yield `${JSON.stringify({ ...analysis, difficulty: analyser.difficulty([{ ...analysis, text }]) })}\n`;
   }

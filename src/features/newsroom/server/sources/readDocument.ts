@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
+import { decodeText } from '../../../../shared/server/decodeText';
 import type { Candidate } from './candidate';
-import { decodeText } from './decodeText';
 import { MAX_BYTES, TOO_LARGE } from './limits';
 import { readFeed } from './readFeed';
 import { readPage } from './readPage';

@@ -1,6 +1,6 @@
 import { Agent, fetch, type Response } from 'undici';
+import { decodeText } from '../../../../shared/server/decodeText';
 import { messageOf } from '../../../../shared/server/errors';
-import { decodeText } from './decodeText';
 import { FETCH_TIMEOUT_MS, MAX_BYTES, MAX_REDIRECTS, TOO_LARGE } from './limits';
 import { createPublicAgent } from './publicAgent';
 
