@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../errors';
 import { createAccountTables } from './migrations/accounts';
 import { createLearningTables } from './migrations/learning';
@@ -16,7 +16,13 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
 
 export async function migrate(db: Db, engine: Engine): Promise<void> {
   const provider = { getMigrations: async () => migrationsFor(engine) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const migrator = new Migrator({ db, provider });
+  // Only on PostgreSQL does Kysely take a lock and a transaction. Without them a start that is killed, or that meets
+  // another, would leave half the tables.
+  const needsLock = engine === 'sqlite' && (await migrator.getMigrations()).some(({ executedAt }) => !executedAt);
+  if (needsLock) await sql`begin immediate`.execute(db);
+  const { error } = await migrator.migrateToLatest();
+  if (needsLock) await sql.raw(error ? 'rollback' : 'commit').execute(db);
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new OperatorError('The database was written by a newer release. Upgrade newsvocab to open it.');
   }

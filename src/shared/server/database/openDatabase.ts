@@ -12,6 +12,9 @@ export interface DatabaseLocation {
   databaseUrl: string | undefined;
 }
 
+/** For another process's write. The longest, loading the sample edition, takes seconds. */
+const SQLITE_WAIT_MS = 30_000;
+
 export const engineOf = ({ databaseUrl }: DatabaseLocation): Engine => (databaseUrl ? 'postgres' : 'sqlite');
 
 export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'newsvocab.db');
@@ -19,7 +22,7 @@ export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'newsv
 async function sqliteDialect(dataDir: string): Promise<Dialect> {
   const { default: Sqlite } = await import('better-sqlite3');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Sqlite(sqliteFile(dataDir));
+  const file = new Sqlite(sqliteFile(dataDir), { timeout: SQLITE_WAIT_MS });
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
@@ -59,6 +62,8 @@ export async function openDatabase(location: DatabaseLocation): Promise<Db> {
     await db?.destroy();
     if (error instanceof OperatorError) throw error;
     const where = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
-    throw new OperatorError(`Cannot open the database ${where}: ${messageOf(error)}`);
+    const isDamaged = /^SQLITE_(NOTADB|CORRUPT)/.test((error as { code?: string }).code ?? '');
+    const advice = isDamaged ? '. Move the files newsvocab.db* away, then restore a backup.' : '';
+    throw new OperatorError(`Cannot open the database ${where}: ${messageOf(error)}${advice}`);
   }
 }
