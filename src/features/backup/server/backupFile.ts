@@ -1,7 +1,8 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { rename, rm, stat } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
@@ -9,6 +10,7 @@ import { messageOf, OperatorError } from '../../../shared/server/errors';
 
 // Gzipped JSON lines: a header, a line for each row, and an end that counts them.
 const FORMAT = 'newsvocab-backup';
+const GZIP_MAGIC = Buffer.of(0x1f, 0x8b);
 
 const headerSchema = z.object({ format: z.literal(FORMAT), migrations: z.array(z.string()) });
 const bytesSchema = z.object({ base64: z.string() }).transform(({ base64 }) => Buffer.from(base64, 'base64'));
@@ -22,6 +24,15 @@ export interface TableRow {
 
 const storable = (value: unknown): unknown => (Buffer.isBuffer(value) ? { base64: value.toString('base64') } : value);
 
+/** A slip of the hand must not put a backup in the place of the database, the settings or a device. */
+async function requireReplaceable(file: string): Promise<void> {
+  const present = await stat(file).catch(() => undefined);
+  if (!present) return;
+  if (!present.isFile()) throw new Error('it is not a file');
+  if (present.size === 0 || GZIP_MAGIC.equals(await buffer(createReadStream(file, { end: 1 })))) return;
+  throw new Error('it exists, and is not an earlier backup');
+}
+
 /** Gives the number of rows written. The file appears only once it is whole. */
 export async function writeBackupFile(
   file: string,
@@ -33,13 +44,16 @@ export async function writeBackupFile(
     yield `${JSON.stringify({ format: FORMAT, migrations })}\n`;
     for await (const { table, row } of rows) {
       const values = Object.entries(row).map(([column, value]) => [column, storable(value)]);
-      yield `${JSON.stringify({ table, row: Object.fromEntries(values) })}\n`;
+      const json = JSON.stringify({ table, row: Object.fromEntries(values) });
+      // From Node 24 on, readline ends a line at these too.
+      yield `${json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
       rowCount += 1;
     }
     yield `${JSON.stringify({ rowCount })}\n`;
   }
   const partial = `${file}.${process.pid}.partial`;
   try {
+    await requireReplaceable(file);
     await pipeline(inChunks(lines()), createGzip(), createWriteStream(partial, { mode: 0o600, flush: true }));
     await rename(partial, file);
     return rowCount;
