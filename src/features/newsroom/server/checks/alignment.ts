@@ -3,7 +3,7 @@ import type { Fault } from './fault';
 import { englishLetters } from './length';
 import { consonantsOf } from './names/sound';
 import { mentionsIn } from './numbers/checkNumbers';
-import type { Draft, Part, Passage } from './passage';
+import type { Draft, Part, Passage, Stretch } from './passage';
 
 const ANCHOR_CONSONANTS = 4;
 /** Lengths of a paragraph and its translation differ by about this variance for each letter (Gale and Church). */
@@ -15,6 +15,8 @@ const TOPIC_TAGS = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'NUM'];
 const STEM_LETTERS = 5;
 /** Even the plainest retelling keeps one in this many of its content words from the source. */
 const TOPICS_FOR_EACH_SHARED = 9;
+/** Of a whole text's content words, a Beginner retelling shares over half with its source, another story about a tenth. */
+const LEAST_SHARED_TOPICS = 0.25;
 
 /** What survives translation: length, numbers, and the consonants of names and borrowed words. */
 function outline({ text, words }: Part, lang: Lang) {
@@ -47,7 +49,7 @@ function swappedPair(text: Passage, original: Passage): [number, number] | undef
     .find(([a, b]) => at(a, b) + at(b, a) - at(a, a) - at(b, b) > SWAP_MARGIN);
 }
 
-const topicsOf = ({ words }: Part) =>
+const topicsOf = ({ words }: Stretch) =>
   new Set(
     words.filter(({ pos }) => TOPIC_TAGS.includes(pos)).map(({ lemma }) => lemma.toLowerCase().slice(0, STEM_LETTERS)),
   );
@@ -64,6 +66,13 @@ function strayParagraph(text: Passage, source: Passage): Part | undefined {
   });
 }
 
+/** Short paragraphs say too little to be judged one by one. */
+function isAnotherStory(text: Passage, source: Passage): boolean {
+  if (text.lang !== source.lang) return false;
+  const [topics, given] = [[...topicsOf(text)], topicsOf(source)];
+  return topics.filter((topic) => given.has(topic)).length < topics.length * LEAST_SHARED_TOPICS;
+}
+
 export function checkAlignment({ text, source, original }: Draft, paragraphCount: number | null): Fault[] {
   const fault = (reason: string): Fault[] => [{ kind: 'paragraphs', reason }];
   const count = text.paragraphs.length;
@@ -71,6 +80,8 @@ export function checkAlignment({ text, source, original }: Draft, paragraphCount
   if (count !== wanted) return fault(`The text has ${count} paragraphs. It must have exactly ${wanted}.`);
   const split = text.parts.find((part) => /[\n\r]/.test(part.text));
   if (split) return fault(`${split.label} holds a line break. Keep each paragraph in one piece.`);
+  if (!original && isAnotherStory(text, source))
+    return fault('The text does not retell the source. Say only what it says.');
   const stray = original ? undefined : strayParagraph(text, source);
   if (stray)
     return fault(`${stray.label} does not retell its own section of the source. Say only what that section says.`);

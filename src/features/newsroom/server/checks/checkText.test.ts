@@ -182,5 +182,14 @@ describe('a rewrite', () => {
     expect(await kindsOf(checkRewrite([opening, invented]))).toEqual(['paragraphs']);
   });
 
+  test('is refused when it is about something else, however short its paragraphs', async () => {
+    const [title = '', ...paragraphs] = STORY.en;
+    const source = { title, paragraphs, lang: 'en', openLicence: true } as const;
+    const text = { title: 'A nice day', paragraphs: ['I like cats.', 'We eat bread and drink milk.'] };
+    expect(await kindsOf(checkText({ source, original: null, text, lang: 'en', paragraphCount: 2 }))).toEqual([
+      'paragraphs',
+    ]);
+  });
+
   test('with no paragraphs is refused', async () => expect(await kindsOf(checkRewrite([]))).toEqual(['paragraphs']));
 });
