@@ -91,8 +91,7 @@ describeOnEachEngine('newsvocab publish', (engine) => {
   });
 
   test('withdraw takes a story back for good', async () => {
-    await publish();
-    const { id } = await db.selectFrom('stories').select('id').where('title', 'like', 'Ferry%').executeTakeFirst();
+    const [, id] = /^Story (\S+): Ferry/m.exec((await publish()).stdout);
     const withdraw = (name) => newsvocab(['withdraw', name], { DATA_DIR: '.' });
     expect(await withdraw(id)).toMatchObject({ status: 0, stdout: expect.stringContaining('Ferry strike ends') });
     expect(await publish()).toMatchObject({ status: 0, stdout: expect.stringMatching(/withdrawn\nNothing new/) });
@@ -139,6 +138,15 @@ describe('newsvocab publish', () => {
     const unreachable = await newsvocab(['publish', 'ferry.txt'], { LLM_BASE_URL: closed.env.LLM_BASE_URL });
     expect(unreachable).toEqual({ status: 1, stdout: '', stderr: oneLine('cannot be reached.*LLM_BASE_URL') });
     expect((await newsvocab(['publish'])).stdout).toContain('Published: 6 versions of 1 story');
+  });
+
+  test('a server that refuses every request gives one line', async () => {
+    standIn.intercept = () => ({ status: 400, body: { error: { message: 'Unknown model' } } });
+    expect(await newsvocab(['publish', 'ferry.txt'])).toEqual({
+      status: 1,
+      stdout: '',
+      stderr: oneLine('Unknown model'),
+    });
   });
 
   test('a model that answers nonsense gives one line', async () => {

@@ -1,7 +1,7 @@
 import { changeContent } from '../../features/articles/server/contentRevision';
 import { checkGlossary } from '../../features/newsroom/server/checks/checkGlossary';
 import { hasReleasedStories } from '../../features/newsroom/server/stories';
-import { didAnything, summaryLines } from '../../features/newsroom/server/summary';
+import { isWorthASummary, summaryLines } from '../../features/newsroom/server/summary';
 import { takeStories } from '../../features/newsroom/server/takeStories';
 import { learnerLanguagePairs } from '../../features/account/server/profiles';
 import { fillGap } from '../../features/words/server/fillGap';
@@ -15,7 +15,7 @@ import { LRUCache } from 'lru-cache';
 import { openModel } from './openModel';
 import { createPipeline, orderOf } from './pipeline';
 import type { Settings } from './settings';
-import { createTerminal } from './terminal';
+import { createTerminal, type Terminal } from './terminal';
 import type { Job } from './workerProcess';
 
 const JOB_NAMES: Record<Job['kind'], string> = {
@@ -25,11 +25,12 @@ const JOB_NAMES: Record<Job['kind'], string> = {
 };
 
 /** All of it or none, so that one story in the database means that it is complete. */
-function loadSample(db: Db): Promise<void> {
+function loadSample(db: Db, terminal: Terminal): Promise<void> {
   return withLease(db, 'sample', async () => {
     if (await hasReleasedStories(db)) return;
     const { loadSampleEdition } = await import('../../features/newsroom/server/sample/loadSampleEdition');
-    await changeContent(db, loadSampleEdition);
+    for (const refusal of await changeContent(db, loadSampleEdition))
+      terminal.warn(`Left out of the sample: ${refusal}`);
   });
 }
 
@@ -48,12 +49,12 @@ export async function prepareJobs(settings: Settings, runsPipeline: boolean): Pr
     const { items, problems } = await takeStories(db, orderOf(settings, [], true));
     problems.forEach(terminal.warn);
     const { tally, haltedBy } = await pipeline.write();
-    if (didAnything(tally)) summaryLines(tally, items, Date.now() - startedAtMs).forEach(terminal.say);
+    if (isWorthASummary(tally, haltedBy)) summaryLines(tally, items, Date.now() - startedAtMs).forEach(terminal.say);
     if (haltedBy) terminal.warn(`${JOB_NAMES.run}: ${haltedBy.message}`);
   });
 
   async function perform(job: Job): Promise<unknown> {
-    if (job.kind === 'sample') return loadSample(db);
+    if (job.kind === 'sample') return loadSample(db, terminal);
     if (job.kind === 'look-up') return fillGap(db, { ask: model.askFirst, checkGlossary }, job.gap);
     return write().then(pipeline.narrate);
   }

@@ -31,3 +31,9 @@ export const isLang = (value: unknown): value is Lang => LANGUAGES.some((lang) =
 export const directionOf = (lang: Lang): Direction => (lang === 'ar' ? 'rtl' : 'ltr');
 
 export const writesSpaces = (lang: Lang): boolean => lang !== 'zh' && lang !== 'ja';
+
+/** What a learner studies and speaks. */
+export interface LanguagePair {
+  studyLang: Lang;
+  nativeLang: Lang;
+}

@@ -1,6 +1,11 @@
 import { existsSync } from 'node:fs';
 import type { Run } from '../../../features/newsroom/server/run';
-import { didAnything, publishedAnything, sourceLines, summaryLines } from '../../../features/newsroom/server/summary';
+import {
+  isWorthASummary,
+  publishedAnything,
+  sourceLines,
+  summaryLines,
+} from '../../../features/newsroom/server/summary';
 import { previewStories, takeStories, type Found } from '../../../features/newsroom/server/takeStories';
 import { openDatabase, sqliteFile } from '../../../shared/server/database/openDatabase';
 import { openModel } from '../openModel';
@@ -50,7 +55,8 @@ export async function publish(inputs: string[], options: { dryRun: boolean }): P
     const tally = { ...run.tally, narrations: await pipeline.narrate() };
 
     const problem = shortfall(run, found);
-    if (didAnything(tally)) summaryLines(tally, found.items, Date.now() - startedAtMs).forEach(terminal.say);
+    if (isWorthASummary(tally, run.haltedBy))
+      summaryLines(tally, found.items, Date.now() - startedAtMs).forEach(terminal.say);
     else if (!problem && found.problems.length === 0)
       [...sourceLines(found.items), 'Nothing new to publish.'].forEach(terminal.say);
     if (problem) terminal.warn(`newsvocab: ${problem}`);

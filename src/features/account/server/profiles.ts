@@ -1,13 +1,8 @@
-import type { Lang } from '../../../shared/model/languages';
+import type { LanguagePair } from '../../../shared/model/languages';
 import type { Db, Tables } from '../../../shared/server/database/schema';
 import { HttpError } from '../../../shared/server/errors';
 import { languagesClash, newProfile, type Profile, type ProfileChange } from '../model/profile';
 import { accountDeleted } from './sessions';
-
-export interface LanguagePair {
-  studyLang: Lang;
-  nativeLang: Lang;
-}
 
 const toRow = (profile: Profile): Tables['profiles'] => ({ ...profile, showReadings: profile.showReadings ? 1 : 0 });
 

@@ -32,7 +32,8 @@ async function storiesOn(db: Db, lang: Lang, days: string[]): Promise<Story[]> {
     .where('versions.lang', '=', lang)
     .where('publishDate', 'in', days)
     .orderBy('publishDate', 'desc')
-    // The day's first choice is its lead story.
+    // The day's first choice is its lead story, and news goes before samples.
+    .orderBy('isSample')
     .orderBy('fetchedAt')
     .orderBy('storyId')
     .execute();

@@ -1,7 +1,12 @@
 import { hash } from 'node:crypto';
 import type { Db } from '../../../shared/server/database/schema';
 import { messageOf } from '../../../shared/server/errors';
-import { ModelUnavailable, type Ask, type ModelReply } from '../../../shared/server/languageModel/backend';
+import {
+  ModelUnavailable,
+  RequestFailed,
+  type Ask,
+  type ModelReply,
+} from '../../../shared/server/languageModel/backend';
 import type { Feedback } from '../../../shared/server/languageModel/prompt';
 import { halt, type Run } from './run';
 
@@ -75,8 +80,9 @@ async function tryTask(run: Run, task: ModelTask): Promise<void> {
 /** Gives the task one try, unless it has had its share. Never rejects. */
 export async function runTask(run: Run, task: ModelTask): Promise<void> {
   function onError(error: unknown): void {
-    if (error instanceof ModelUnavailable || error === run.haltedBy) return halt(run, error);
-    // Not the model's fault, so it costs no try, and the next run replays the replies.
+    if (error instanceof RequestFailed) run.requestFailure = error;
+    else if (error instanceof ModelUnavailable || error === run.haltedBy) return halt(run, error);
+    // No answer was at fault, so it costs no try, and the next run replays the replies.
     run.brokenTasks.add(task.name);
     run.tally.failures.push({ what: task.what, reason: messageOf(error) });
   }

@@ -1,13 +1,8 @@
 import PQueue from 'p-queue';
-import type { Lang } from '../../../shared/model/languages';
+import type { Lang, LanguagePair } from '../../../shared/model/languages';
 import type { Db } from '../../../shared/server/database/schema';
 import type { LanguageModel } from '../../../shared/server/languageModel/languageModel';
 import { newTally, type Tally } from './summary';
-
-export interface LanguagePair {
-  studyLang: Lang;
-  nativeLang: Lang;
-}
 
 /** What a run works with. */
 export interface Newsroom {
@@ -30,6 +25,8 @@ export interface Run extends Newsroom {
   /** Tasks that threw, which this run leaves alone from then on. */
   brokenTasks: Set<string>;
   tally: Tally;
+  /** The latest failure of a single request. */
+  requestFailure: Error | null;
   /** Set when nothing more can be asked or stored. Calls in flight are still finished and kept. */
   haltedBy: Error | null;
 }
@@ -40,6 +37,7 @@ export const startRun = (newsroom: Newsroom): Run => ({
   tasks: new PQueue({ concurrency: newsroom.model.concurrency }),
   brokenTasks: new Set(),
   tally: newTally(),
+  requestFailure: null,
   haltedBy: null,
 });
 

@@ -3,7 +3,8 @@ import type { GatheredItem } from './sources/gatherStories';
 
 /** What one run did. */
 export interface Tally {
-  storyIds: Set<string>;
+  /** The headline of each story that got a version, by its id. */
+  stories: Map<string, string>;
   versions: number;
   versionsOffLevel: number;
   words: number;
@@ -19,7 +20,7 @@ export interface Tally {
 const MAX_SHOWN = 10;
 
 export const newTally = (): Tally => ({
-  storyIds: new Set(),
+  stories: new Map(),
   versions: 0,
   versionsOffLevel: 0,
   words: 0,
@@ -37,8 +38,9 @@ export function countRejections({ rejectionsByKind }: Tally, rejections: readonl
 
 export const publishedAnything = ({ versions, words }: Tally): boolean => versions + words > 0;
 
-export const didAnything = (tally: Tally): boolean =>
-  publishedAnything(tally) || tally.calls + tally.failures.length + tally.narrations > 0;
+/** A run that was halted before any answer needs only the line that says why. */
+export const isWorthASummary = (tally: Tally, haltedBy: Error | null): boolean =>
+  publishedAnything(tally) || tally.calls + tally.narrations > 0 || (tally.failures.length > 0 && !haltedBy);
 
 const count = (amount: number, one: string, many = `${one}s`): string =>
   `${amount.toLocaleString('en')} ${amount === 1 ? one : many}`;
@@ -56,13 +58,14 @@ export function sourceLines(items: readonly GatheredItem[]): string[] {
 }
 
 export function summaryLines(tally: Tally, items: readonly GatheredItem[], elapsedMs: number): string[] {
-  const { storyIds, versions, versionsOffLevel, words, narrations, failures } = tally;
-  const stories = count(storyIds.size, 'story', 'stories');
+  const { versions, versionsOffLevel, words, narrations, failures } = tally;
+  const stories = count(tally.stories.size, 'story', 'stories');
   const rejections = [...tally.rejectionsByKind].sort(([, a], [, b]) => b - a).map((entry) => entry.join(' '));
   const tokens = `${count(tally.inputTokens, 'token')} in, ${tally.outputTokens.toLocaleString('en')} out`;
   return [
     ...sourceLines(items),
     `Published: ${count(versions, 'version')} of ${stories}, ${count(words, 'glossary word')}`,
+    ...[...tally.stories].map(([id, title]) => `Story ${id}: ${title}`),
     ...(narrations > 0 ? [`Narrated: ${count(narrations, 'version')}`] : []),
     ...(versionsOffLevel > 0 ? [`Outside their level's band: ${count(versionsOffLevel, 'version')}`] : []),
     `Rejections: ${rejections.join(', ') || 'none'}`,

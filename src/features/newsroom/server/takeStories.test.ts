@@ -63,5 +63,12 @@ describeOnEachEngine('Taking stories', (engine) => {
     expect(site.requests).toHaveLength(1);
     await take(sources, { isScheduled: false });
     expect(site.requests).toHaveLength(2);
+
+    const tomorrowMs = Math.ceil(Date.now() / DAY_MS) * DAY_MS;
+    jest.useFakeTimers({ now: tomorrowMs, advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+    await take(sources);
+    jest.setSystemTime(tomorrowMs + DAY_MS * 0.9);
+    await take(sources).finally(() => jest.useRealTimers());
+    expect(site.requests).toHaveLength(3);
   });
 });

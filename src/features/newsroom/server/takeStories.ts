@@ -14,8 +14,8 @@ import { addStory, freshSince, storyIdOf } from './stories';
 
 /** For this long, a story keeps out others on the same event. */
 const EVENT_DAYS = 7;
-/** Mediastack's free plan has 100 requests a month. */
-const MEDIASTACK_ALLOWANCE = { key: 'mediastack', limit: 1, windowSeconds: 12 * 60 * 60, what: 'Mediastack fetches' };
+/** For each UTC day. The free plan has 100 requests a month, and a fetch makes up to three. */
+const MEDIASTACK_ALLOWANCE = { limit: 1, windowSeconds: DAY_MS / 1000, what: 'Mediastack fetches' };
 
 export interface Order {
   /** Files and addresses that the operator gave. With none, the configured sources are read. */
@@ -35,11 +35,15 @@ interface StoredStory {
   sourceKey: string;
   title: string;
   fetchedAt: string;
+  withdrawnAt: string | null;
 }
 
 /** An operator who names a source may have another go at a story that was given up before it ever came out. */
 async function storedStories(db: Db, { inputs }: Order, now: Date): Promise<StoredStory[]> {
-  const stories = db.selectFrom('stories').select(['sourceKey', 'title', 'fetchedAt']).where('isSample', '=', 0);
+  const stories = db
+    .selectFrom('stories')
+    .select(['sourceKey', 'title', 'fetchedAt', 'withdrawnAt'])
+    .where('isSample', '=', 0);
   if (inputs.length === 0) return stories.execute();
   const givenUp = db
     .selectFrom('setbacks')
@@ -58,9 +62,9 @@ async function storedStories(db: Db, { inputs }: Order, now: Date): Promise<Stor
     .execute();
 }
 
-async function mayAskMediastack(db: Db): Promise<boolean> {
+async function mayAskMediastack(db: Db, now: Date): Promise<boolean> {
   try {
-    await spendAllowance(db, MEDIASTACK_ALLOWANCE);
+    await spendAllowance(db, { ...MEDIASTACK_ALLOWANCE, key: `mediastack:${utcDay(now)}` });
     return true;
   } catch (error) {
     if (error instanceof HttpError) return false;
@@ -74,8 +78,9 @@ const placesLeft = (stored: readonly StoredStory[], { storiesPerDay }: Order, no
 async function gather(stored: readonly StoredStory[], order: Order, now: Date): Promise<Found> {
   const { gatherStories } = await import('./sources/gatherStories');
   const eventsSince = toIsoTime(now.getTime() - EVENT_DAYS * DAY_MS);
-  const known = stored.map(({ sourceKey: key, title, fetchedAt }) => ({
+  const known = stored.map(({ sourceKey: key, title, fetchedAt, withdrawnAt }) => ({
     key,
+    isWithdrawn: withdrawnAt !== null,
     title: fetchedAt > eventsSince ? title : '',
   }));
   const wanted = placesLeft(stored, order, now);
@@ -121,7 +126,7 @@ export function takeStories(db: Db, order: Order): Promise<Found> {
     const { feeds, mediastack } = order.sources;
     const hasNothingToRead = placesLeft(stored, order, now) === 0 || (feeds.length === 0 && !mediastack);
     if (order.inputs.length === 0 && hasNothingToRead) return { items: [], problems: [], isUpToDate: true };
-    const spare = order.isScheduled && mediastack && !(await mayAskMediastack(db));
+    const spare = order.isScheduled && mediastack && !(await mayAskMediastack(db, now));
     const found = await gather(
       stored,
       spare ? { ...order, sources: { ...order.sources, mediastack: null } } : order,

@@ -3,6 +3,7 @@ import { createTestNewsroom } from '../../../../test/model/testNewsroom';
 import { describeOnEachEngine } from '../../../../test/server/engines';
 import { LEVELS } from '../../../shared/model/levels';
 import { DAY_MS, HOUR_MS, toIsoTime } from '../../../shared/model/time';
+import { changeContent } from '../../articles/server/contentRevision';
 import { withdrawStory } from './withdrawStory';
 
 describeOnEachEngine('A pipeline run', (engine) => {
@@ -135,6 +136,19 @@ describeOnEachEngine('A pipeline run', (engine) => {
     expect(await newsroom.db.selectFrom('modelReplies').selectAll().execute()).toEqual([]);
   });
 
+  test.each([400, 500])(
+    'a story that the server answers with %d holds back no other, and costs no try',
+    async (status) => {
+      await open({ LANGUAGES: 'en' });
+      const failure = { status, headers: { 'retry-after': '0.01' }, body: { error: { message: 'Risky content' } } };
+      standIn.intercept = ({ task }) => (/library/.test(task.title) ? failure : undefined);
+      const { tally, haltedBy } = await newsroom.publish(LIBRARY_STORY, FERRY_STORY);
+      expect({ haltedBy, versions: tally.versions }).toEqual({ haltedBy: null, versions: 3 });
+      expect(tally.failures[0].reason).toContain('Risky content');
+      expect(await newsroom.db.selectFrom('setbacks').selectAll().execute()).toEqual([]);
+    },
+  );
+
   test('a story that was given up before it came out can be given again', async () => {
     await open({ LANGUAGES: 'en' });
     standIn.intercept = () => ({ content: 'nonsense' });
@@ -142,6 +156,16 @@ describeOnEachEngine('A pipeline run', (engine) => {
     expect((await newsroom.run()).tally.calls).toBe(0);
     standIn.intercept = () => undefined;
     expect((await newsroom.publish(LIBRARY_STORY)).tally.versions).toBe(3);
+  });
+
+  test('news is listed before a sample of the same day', async () => {
+    await open({ LANGUAGES: 'en' });
+    await newsroom.publish(LIBRARY_STORY, FERRY_STORY);
+    const [first, second] = await newsroom.stories('en');
+    await changeContent(newsroom.db, (db) =>
+      db.updateTable('stories').set({ isSample: 1 }).where('id', '=', first.id).execute(),
+    );
+    expect((await newsroom.stories('en')).map(({ id }) => id)).toEqual([second.id, first.id]);
   });
 
   test('leaves a story that did not come out within a day', async () => {
@@ -163,6 +187,16 @@ describeOnEachEngine('A pipeline run', (engine) => {
     expect((await newsroom.run()).haltedBy).toBeNull();
     for (const lang of ['en', 'es', 'de']) expect(await newsroom.stories(lang)).toEqual([]);
     expect((await newsroom.take(LIBRARY_STORY)).items[0].skipped).toMatch(/withdrawn/);
+  });
+
+  test('a corrected file is taken once the story that it corrects is withdrawn', async () => {
+    await open();
+    const corrected = [...LIBRARY_STORY, { source: 'An earlier report gave the wrong day.' }];
+    await newsroom.take(LIBRARY_STORY);
+    expect((await newsroom.take(corrected)).items[0].skipped).toMatch(/same event/);
+    const { id } = await newsroom.db.selectFrom('stories').select('id').executeTakeFirstOrThrow();
+    await withdrawStory(newsroom.db, id, new Date());
+    expect((await newsroom.take(corrected)).items[0].skipped).toBeNull();
   });
 
   test("an article's text reaches the model only as data", async () => {

@@ -60,4 +60,6 @@ export async function writeMissing(run: Run, { onProgress, onWritten }: Watcher)
   }
   await Promise.all(glossariesInHand);
   await run.tasks.onIdle();
+  // With no answer at all, the server is the likelier cause.
+  if (run.requestFailure && run.tally.calls === 0) halt(run, run.requestFailure);
 }

@@ -25,7 +25,7 @@ function writeVersion(run: Run, assignment: Assignment): Promise<void> {
       countRejections(tally, rejections);
       if (!text) return rejections.at(-1)?.reason ?? '';
       if (!(await publishVersion(db, slot, text))) return null;
-      tally.storyIds.add(story.id);
+      tally.stories.set(story.id, story.title);
       tally.versions++;
       if (missesBand) tally.versionsOffLevel++;
       return null;

@@ -13,15 +13,6 @@ export interface TokenPlace {
 
 export type PlacedSense = TokenPlace & Sense;
 
-const senseIndexesOf = (glossary: Glossary, paragraph: number): (number | null)[] | undefined =>
-  paragraph === HEADLINE ? glossary.title : glossary.paragraphs[paragraph];
-
-export function senseAt(glossary: Glossary | null, { paragraph, token }: TokenPlace): Sense | undefined {
-  if (!glossary) return undefined;
-  const index = senseIndexesOf(glossary, paragraph)?.[token];
-  return typeof index === 'number' ? glossary.senses[index] : undefined;
-}
-
 export async function loadGlossary(db: Db, versionId: string, nativeLang: Lang): Promise<Glossary | null> {
   const row = await db
     .selectFrom('glossaries')
@@ -41,7 +32,7 @@ const emptyGlossary = (version: PublishedVersion, nativeLang: Lang): Glossary =>
 
 function fillGaps(glossary: Glossary, placed: readonly PlacedSense[]): void {
   for (const { paragraph, token, definition, example } of placed) {
-    const indexes = senseIndexesOf(glossary, paragraph);
+    const indexes = paragraph === HEADLINE ? glossary.title : glossary.paragraphs[paragraph];
     if (indexes?.[token] !== null) continue;
     const known = glossary.senses.findIndex((sense) => sense.definition === definition && sense.example === example);
     indexes[token] = known >= 0 ? known : glossary.senses.push({ definition, example }) - 1;

@@ -4,12 +4,13 @@ import type { Db } from '../../../shared/server/database/schema';
 import { HttpError } from '../../../shared/server/errors';
 import { spendAllowance } from '../../../shared/server/rateLimit';
 import type { Routes } from '../../../shared/server/routes';
+import { senseAt } from '../../articles/model/paragraphs';
 import { versionIdSchema } from '../../articles/model/version';
 import { languagesReader } from '../../articles/server/learnerLanguages';
 import { requireVersion } from '../../articles/server/versions';
 import { wordLookupSchema } from '../model/wordLookup';
 import type { Gap } from './fillGap';
-import { loadGlossary, senseAt } from './glossaries';
+import { loadGlossary } from './glossaries';
 import { wordUseAt } from '../model/wordUses';
 
 /** For one learner. Only look-ups that need the model count. */
@@ -76,7 +77,7 @@ export const lookupRoutes =
           throw new HttpError(400, 'same_languages', "native must differ from the version's language.");
         }
 
-        const storedSense = async () => senseAt(await loadGlossary(db, versionId, nativeLang), { paragraph, token });
+        const storedSense = async () => senseAt(await loadGlossary(db, versionId, nativeLang), paragraph, token);
         const gap = { storyId: version.sourceArticleId, lang: version.lang, nativeLang, key: use.key };
         const sense = (await storedSense()) ?? (await fillOnce(gap, userId).then(storedSense));
         if (!sense) throw new HttpError(503, 'definition_unavailable', 'No definition could be made. Try again later.');

@@ -1,9 +1,10 @@
 import type { Lang } from '../../../shared/model/languages';
 import type { Db } from '../../../shared/server/database/schema';
+import { senseAt } from '../../articles/model/paragraphs';
 import type { Sense } from '../../articles/model/version';
 import { changeContent } from '../../articles/server/contentRevision';
 import { loadStoryVersions } from '../../articles/server/versions';
-import { addSenses, loadGlossary, senseAt } from './glossaries';
+import { addSenses, loadGlossary } from './glossaries';
 import type { GlossaryLanguages, Word } from './glossaryPrompt';
 import { wordUses, type WordUse } from '../model/wordUses';
 
@@ -21,7 +22,7 @@ export async function usesWithoutSense(db: Db, uses: readonly WordUse[], nativeL
   for (const versionId of new Set(uses.map((use) => use.versionId))) {
     const glossary = await loadGlossary(db, versionId, nativeLang);
     const isGap = ({ paragraph, tokenIndexes }: WordUse) =>
-      tokenIndexes.some((token) => !senseAt(glossary, { paragraph, token }));
+      tokenIndexes.some((token) => !senseAt(glossary, paragraph, token));
     gaps.push(...uses.filter((use) => use.versionId === versionId && isGap(use)));
   }
   return gaps;

@@ -32,5 +32,8 @@ export interface Backend {
 /** The model cannot be had, whatever it is asked. The message says why and what to set. */
 export class ModelUnavailable extends OperatorError {}
 
+/** The server failed on this request, and may well answer the next. */
+export class RequestFailed extends ModelUnavailable {}
+
 /** Low enough to keep to the facts, high enough that a second attempt differs from the first. */
 export const TEMPERATURE = 0.4;

@@ -66,8 +66,12 @@ test('after a 429, sends nothing until Retry-After has passed', async () => {
   expect(times[3] - times[0]).toBeGreaterThanOrEqual(1000);
 });
 
-test('rides out a passing server error', async () => {
-  standIn.intercept = () => (standIn.calls.length === 1 ? failure(503, { message: 'Loading' }) : undefined);
+test.each([
+  ['server error', failure(503, { message: 'Loading' })],
+  ['error inside a 200', failure(200, { message: 'Provider overloaded', code: 502 })],
+  ['reply that breaks off', { headers: { 'content-length': '9999', connection: 'close' } }],
+])('rides out a passing %s', async (_kind, mishap) => {
+  standIn.intercept = () => (standIn.calls.length === 1 ? mishap : undefined);
   expect((await model.ask(REQUEST)).ending).toBe('complete');
 });
 

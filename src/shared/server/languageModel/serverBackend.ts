@@ -4,7 +4,14 @@ import { Agent, fetch } from 'undici';
 import { z } from 'zod';
 import { DAY_MS, MINUTE_MS } from '../../model/time';
 import { messageOf } from '../errors';
-import { ModelUnavailable, TEMPERATURE, type Backend, type ModelReply, type ModelRequest } from './backend';
+import {
+  ModelUnavailable,
+  RequestFailed,
+  TEMPERATURE,
+  type Backend,
+  type ModelReply,
+  type ModelRequest,
+} from './backend';
 
 const SILENCE_MINUTES = 10;
 const TRIES_WHEN_FAILING = 4;
@@ -12,6 +19,7 @@ const TRIES_WHEN_RATE_LIMITED = 8;
 const FIRST_BACKOFF_MS = 500;
 const LONGEST_WAIT_MS = 2 * MINUTE_MS;
 const MAX_MESSAGE_CHARS = 200;
+const BAD_REQUEST_STATUSES = [400, 413, 422];
 
 /** Servers disagree on these. All are sent, and one that a server refuses is left out from then on. */
 const OPTIONAL_PARAMETER = /max_tokens|max_completion_tokens|reasoning_effort|temperature/;
@@ -36,7 +44,14 @@ const completionSchema = z.object({
   }),
 });
 
+/** Gateways that have begun a 200 report the provider's failure in its body. */
+const lateErrorSchema = z.object({
+  error: z.object({ message: z.string(), code: z.int().min(400).max(599).catch(502) }),
+});
+
 function toReply(completion: unknown): ModelReply {
+  const late = lateErrorSchema.safeParse(completion).data;
+  if (late) throw APIError.generate(late.error.code, late, undefined, new Headers());
   const parsed = completionSchema.safeParse(completion);
   if (!parsed.success) throw new SyntaxError('Not a chat completion');
   const [{ message, finish_reason: reason }] = parsed.data.choices;
@@ -75,7 +90,9 @@ function explain(error: unknown, { baseUrl, apiKey }: ModelServer): ModelUnavail
     if (error.status === 429) return `answered "${said}". Check the account's quota, or lower LLM_CONCURRENCY.`;
     return `answered "${said}". Check LLM_BASE_URL and LLM_MODEL.`;
   };
-  return new ModelUnavailable(`${server} ${line()}`);
+  // Content filters and engines that trip over one text word it in too many ways to be told from the message.
+  const mayBeThePrompt = error instanceof APIError && [...BAD_REQUEST_STATUSES, 500].includes(error.status);
+  return new (mayBeThePrompt ? RequestFailed : ModelUnavailable)(`${server} ${line()}`);
 }
 
 /** Any server that speaks OpenAI's chat completions with JSON schemas. */
@@ -131,7 +148,9 @@ export function serverBackend(settings: ModelServer): Backend {
       const body = { model: settings.model, messages, response_format, ...optional };
       return toReply(await untilSilent((signal) => client.chat.completions.create(body, { signal })));
     } catch (error) {
-      if (!(error instanceof APIError) || ![400, 413, 422].includes(error.status)) throw error;
+      // The client wraps only the connection failures that come before the headers.
+      if (error instanceof TypeError && error.cause) throw new APIConnectionError({ cause: error });
+      if (!(error instanceof APIError) || !BAD_REQUEST_STATUSES.includes(error.status)) throw error;
       const complaint = `${error.param} ${error.code} ${error.message}`;
       if (PROMPT_REFUSED.test(complaint)) return { text: '', ending: 'refused', inputTokens: 0, outputTokens: 0 };
       const [parameter] = OPTIONAL_PARAMETER.exec(complaint) ?? [];

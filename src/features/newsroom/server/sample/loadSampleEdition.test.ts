@@ -4,7 +4,8 @@ import { findVersion } from '../../../articles/server/versions';
 import { distanceFromBand } from '../../../language/server/levelBands';
 import { loadAnalyser } from '../../../language/server/loadAnalyser';
 import { wordUses } from '../../../words/model/wordUses';
-import { loadGlossary, senseAt } from '../../../words/server/glossaries';
+import { senseAt } from '../../../articles/model/paragraphs';
+import { loadGlossary } from '../../../words/server/glossaries';
 import { loadSampleEdition } from './loadSampleEdition';
 
 const NAME_OR_NUMERAL = /^(?:\d|James|Webb|Europ|Canad|Notre|Dame|Par[ií]s|Emmanuel|Macron)/;
@@ -24,7 +25,7 @@ async function meaningsOf(version, nativeLang) {
   const glossary = await loadGlossary(database.db, version.id, nativeLang);
   return wordUses(version).map(({ surface, paragraph, tokenIndexes }) => ({
     surface,
-    ...senseAt(glossary, { paragraph, token: tokenIndexes[0] }),
+    ...senseAt(glossary, paragraph, tokenIndexes[0]),
   }));
 }
 

@@ -19,8 +19,9 @@ export interface Listing {
 
 export function parseDate(text: string | null | undefined): Date | null {
   if (!text) return null;
-  const date = new Date(text);
-  if (!Number.isNaN(date.getTime())) return date;
+  // Of named zones, Date knows only the American ones. A few hours do not change whether a story is fresh.
+  const timeMs = Date.parse(text) || Date.parse(text.replace(/(?<=:\d\d) [A-Z]{3,5}\b/, ' UTC'));
+  if (timeMs) return new Date(timeMs);
   // With months named in another language, the year still shows that a story is old.
   const year = /\b(19|20)\d\d\b/.exec(text)?.[0];
   return year ? new Date(`${year}-12-31T23:59:59Z`) : null;

@@ -6,6 +6,7 @@ export interface KnownStory {
   key: string;
   /** Empty for a story too old to count as the same event as a new one. */
   title: string;
+  isWithdrawn?: boolean;
 }
 
 /** The stories taken in one run, and the rules for what may join them. */
@@ -18,21 +19,22 @@ export interface Edition {
 
 export function startEdition(known: readonly KnownStory[], now: Date): Edition {
   const knownKeys = new Set(known.map(({ key }) => key));
-  const events = known.filter(({ title }) => title).map(({ title }) => marksOf(title));
+  const events = known.flatMap(({ title, isWithdrawn }) => (title ? { ...marksOf(title), isWithdrawn } : []));
   const taken: Candidate[] = [];
   return {
     taken,
     objectionTo({ key, title, paragraphs, extent, publishedAt, isNamed }) {
-      if (knownKeys.has(key)) return 'already published or withdrawn';
+      if (knownKeys.has(key)) return 'already in preparation, published or withdrawn';
       if (taken.some((story) => story.key === key)) return 'a duplicate: the same story is already taken';
       if (!isNamed && isStale(publishedAt, now)) return `too old: published more than ${MAX_AGE_DAYS} days ago`;
       const marks = marksOf(title, extent === 'whole' ? paragraphs : []);
-      const earlier = events.find((event) => isSameEvent(event, marks));
+      // The operator may follow a withdrawn story with a corrected one.
+      const earlier = events.find((event) => !(isNamed && event.isWithdrawn) && isSameEvent(event, marks));
       return earlier ? `a duplicate: the same event as "${earlier.title}"` : null;
     },
     add(candidate) {
       taken.push(candidate);
-      events.push(marksOf(candidate.title, candidate.paragraphs));
+      events.push({ ...marksOf(candidate.title, candidate.paragraphs), isWithdrawn: false });
     },
   };
 }

@@ -107,7 +107,7 @@ test('takes no story that is known, by its address or by its event', async () =>
     known,
   });
   expect(items.map(({ skipped }) => skipped)).toEqual([
-    'already published or withdrawn',
+    'already in preparation, published or withdrawn',
     'a duplicate: the same event as "Ferry strike ends after nine days"',
   ]);
 });

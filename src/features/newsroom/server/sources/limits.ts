@@ -13,7 +13,7 @@ export const MAX_AGE_DAYS = 3;
 /** Teasers run to about 60 words. */
 export const MIN_WORDS = 80;
 /** Lower, since a file is known to be the whole story. */
-export const MIN_FILE_WORDS = 50;
+export const MIN_FILE_WORDS = 40;
 export const MAX_WORDS = 10_000;
 export const MAX_TITLE_CHARS = 300;
 

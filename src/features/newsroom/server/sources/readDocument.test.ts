@@ -34,6 +34,16 @@ test.each([
   expect(await gatherFile(content)).toEqual(expected);
 });
 
+test('subheadings between short paragraphs are not taken for wrapped lines', async () => {
+  const lines = [
+    'The owners',
+    'They are retiring after forty years behind the counter.',
+    'The regulars',
+    'Many came to say goodbye.',
+  ];
+  expect((await gatherFile([title, ...lines].join('\n'))).items[0]?.paragraphs).toEqual(lines);
+});
+
 test.each([
   ['saved page', pageOf(title, asHtml(body))],
   ['saved feed', feedOf([{ title, content: asHtml(body) }])],
@@ -57,7 +67,7 @@ test('a missing file and a folder are named', async () =>
   ]));
 
 test.each([
-  ['not enough text', `${title}\n${body[0]}`],
+  ['not enough text', `${title}\n${body[0]?.slice(0, 150)}`],
   ['too long', [title, ...prose('long', 251)].join('\n')],
   ['headline', body.join(' ')],
   ['UTF-8', Buffer.from(clean.replace('’', "'"), 'latin1')],

@@ -9,9 +9,10 @@ const MAX_WRAPPED_CHARS = 120;
 /** A block between blank lines is one paragraph wrapped by an editor, or else has a paragraph on each line. */
 function paragraphsOfBlock(block: string): string[] {
   const lines = block.split('\n');
-  const brokenMidSentence = lines.slice(0, -1).filter((line) => !endsSentence(line)).length;
-  const isWrapped =
-    lines.every((line) => line.length <= MAX_WRAPPED_CHARS) && brokenMidSentence * 2 >= lines.length - 1;
+  const width = lines.reduce((longest, { length }) => Math.max(longest, length), 0);
+  // A short line with no full stop is a subheading.
+  const brokenAtMargin = lines.slice(0, -1).filter((line) => !endsSentence(line) && line.length * 2 > width).length;
+  const isWrapped = width <= MAX_WRAPPED_CHARS && brokenAtMargin * 2 >= lines.length - 1;
   return isWrapped ? [block.replace(UNSPACED_BREAK, '').replaceAll('\n', ' ')] : lines;
 }
 

@@ -9,6 +9,7 @@ test.each([
   [true, 'Floods', 'FLOODS!'],
   [false, 'Ferry strike ends after nine days', 'Teachers begin strike after talks fail'],
   [false, 'What the new tax means for you', 'What the new bridge means for the city'],
+  [false, 'Interview', 'Internet'],
   [false, 'Story 1', 'Story 2'],
   [false, '博物馆开放夜间参观', '渡轮罢工九天后结束'],
 ])('same event is %s for "%s" and "%s"', (expected, a, b) =>

@@ -59,6 +59,8 @@ function overlap(a: Set<string>, b: Set<string>): { count: number; share: number
 export function isSameEvent(a: EventMarks, b: EventMarks): boolean {
   const terms = overlap(a.terms, b.terms);
   if (terms.count >= MIN_SHARED_TERMS && terms.share >= 0.4) return true;
-  if (terms.count > 0 && terms.count === Math.max(a.terms.size, b.terms.size)) return true;
+  // One stem alone says too little: "Interview" and "Internet" share theirs.
+  if (terms.count > 1 && terms.count === Math.max(a.terms.size, b.terms.size)) return true;
+  if (terms.count > 0 && wordsOf(a.title).join() === wordsOf(b.title).join()) return true;
   return overlap(a.passages, b.passages).share >= 0.6;
 }
