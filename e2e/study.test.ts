@@ -77,6 +77,13 @@ describeInBrowser('Review, Deck and Progress', () => {
     await button(page, 'Show answer').waitFor();
   });
 
+  test('a double tap on "Show answer" does not rate the card', async () => {
+    await open('Review', ['uno']);
+    await button(page, 'Show answer').dblclick({ position: { x: 30, y: 20 } });
+    await button(page, /^Good/).click();
+    await cardOnServer('uno', { status: 'review', lapses: 0 });
+  });
+
   test('check 12: the back of a card speaks its word in the study language', async () => {
     await installVoices(page, ['en-US', 'es-ES']);
     await open('Review', ['puente']);

@@ -24,7 +24,7 @@ export function FlipButton({ onFlip }: { onFlip: () => void }): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.place}>
-        <Button label={t(messages.showAnswer)} onPress={onFlip} style={styles.button} />
+        <Button deliberate label={t(messages.showAnswer)} onPress={onFlip} style={styles.button} />
         <KeyHint name={t(messages.spaceKey)} />
       </View>
     </View>
@@ -43,7 +43,7 @@ export function RatingButtons({ card, onRate }: { card: Card; onRate: (rating: R
         const [name, interval] = [t(messages[rating]), t(messages[unit], { count })];
         return (
           <View key={rating} style={styles.place}>
-            <Touchable onPress={() => onRate(rating)} style={[styles.button, styles.rating, styles[rating]]}>
+            <Touchable deliberate onPress={() => onRate(rating)} style={[styles.button, styles.rating, styles[rating]]}>
               <AppText variant="label" sizePt={labelSizePt} tone={TONES[rating]} centred>
                 {name}
               </AppText>
