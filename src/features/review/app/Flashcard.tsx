@@ -50,6 +50,7 @@ export function Flashcard({ card, flipped, onFlip }: FlashcardProps): ReactEleme
         ref={scroller}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         aria-live="polite"
+        accessibilityLiveRegion="polite"
         contentContainerStyle={styles.content}
       >
         {flipped ? <CardBack card={card} /> : <CardFront card={card} onFlip={onFlip} />}

@@ -36,6 +36,8 @@ export function AppText(props: AppTextProps): ReactElement {
       {...languageProps(textLang)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
+      // On Android only a `View` knows this by its ARIA name.
+      {...(props['aria-live'] === 'polite' && { accessibilityLiveRegion: 'polite' })}
       style={[type, { color: colors[tone] }, centred && styles.centred, style]}
     >
       {mayStartInOtherScript && directionMark(textLang)}

@@ -15,6 +15,8 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   return (
     <Switch
       aria-label={label}
+      // A phone's switch does not know the ARIA name.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.accent }}
