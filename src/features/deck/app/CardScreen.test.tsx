@@ -39,3 +39,10 @@ test('a card that is not in the deck says so', async () => {
   await renderScreen(<CardScreen />, { route: 'Card', params: { cardId: 'unknown' } });
   expect(await screen.findByText(/not in your deck/)).toBeOnTheScreen();
 });
+
+test('a Japanese particle is called one, as on the word sheet', async () => {
+  const params = { cardId: '' };
+  const prepare = async (db) => (params.cardId = (await saveCard(db, wordToSave('で', { lang: 'ja', pos: 'ADP' }))).id);
+  await renderScreen(<CardScreen />, { route: 'Card', params, prepare });
+  expect(await screen.findByText('particle')).toBeOnTheScreen();
+});

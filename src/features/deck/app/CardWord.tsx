@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { useI18n } from '../../../shared/app/i18n/i18n';
-import { partOfSpeechNames } from '../../../shared/app/i18n/messages/partsOfSpeech';
+import { partOfSpeechName } from '../../../shared/app/i18n/partOfSpeechName';
 import { useTheme } from '../../../shared/app/theme/theme';
 import { COLUMN_WIDTH, SPACE } from '../../../shared/app/theme/tokens';
 import { writesSpaces } from '../../../shared/model/languages';
@@ -39,7 +39,7 @@ export function CardGrammar({ card, centred }: { card: Card; centred?: boolean }
       ) : null}
       {card.pos && (
         <AppText variant="kicker" tone="muted">
-          {t(partOfSpeechNames[card.pos])}
+          {t(partOfSpeechName(card.pos, card.lang))}
         </AppText>
       )}
     </View>

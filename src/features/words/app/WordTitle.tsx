@@ -2,17 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/app/components/AppText';
 import { useI18n } from '../../../shared/app/i18n/i18n';
-import { partOfSpeechNames } from '../../../shared/app/i18n/messages/partsOfSpeech';
+import { partOfSpeechName } from '../../../shared/app/i18n/partOfSpeechName';
 import { SPACE } from '../../../shared/app/theme/tokens';
 import type { Lang } from '../../../shared/model/languages';
-import type { Pos } from '../../../shared/model/tokens';
 import type { WordUse } from '../model/wordUses';
-
-/** What stands before a noun in most of our languages stands after it in these. */
-function nameOf(pos: Pos, lang: Lang): keyof typeof partOfSpeechNames {
-  if (pos === 'ADP' && lang === 'ja') return 'PART';
-  return pos === 'ADP' && lang === 'hi' ? 'postposition' : pos;
-}
 
 /** The word as written, with its reading, its lemma where that differs, and its part of speech. */
 export function WordTitle({ lang, use: { surface, token } }: { lang: Lang; use: WordUse }): ReactElement {
@@ -36,7 +29,7 @@ export function WordTitle({ lang, use: { surface, token } }: { lang: Lang; use: 
           </AppText>
         )}
         <AppText variant="caption" sizePt={14} tone="muted">
-          {t(partOfSpeechNames[nameOf(token.pos, lang)])}
+          {t(partOfSpeechName(token.pos, lang))}
         </AppText>
       </View>
     </>
