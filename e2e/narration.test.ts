@@ -110,8 +110,6 @@ describeInBrowser('listening to a story', () => {
     });
     await button(page, 'Listen').click();
     await eventually(async () => expect(await spoken(page)).toMatchObject([{ text: 'Llueve mucho' }]));
-    // expo-audio leaves the browser's refusal to play unhandled.
-    suite.device.errors.length = 0;
   });
 
   test('with neither a file nor a voice for the language there are no audio buttons', async () => {

@@ -59,6 +59,13 @@ const sqliteWorkerAt = (url) => patch(/expo-sqlite.web.SQLiteModule\.ts$/, "'./w
 /** react-native-web forgets that a language is left to right, and makes an Intl.Locale for every text. */
 const rememberDirections = patch(/useLocale.isLocaleRTL\.js$/, 'if (cachedRTL)', 'if (cachedRTL !== undefined)');
 
+/** expo-audio drops the promise of `play`, which a pause or a failing file rejects. Its status reports both. */
+const handleRefusedPlay = patch(
+  /expo-audio.build.AudioPlayer\.web\.js$/,
+  'this.media.play();',
+  'this.media.play().catch(() => {});',
+);
+
 /** expo-font imports this for server rendering, which we never do. */
 const withoutAsyncHooks = {
   name: 'without-async-hooks',
@@ -74,7 +81,12 @@ const app = await build({
   entryPoints: { app: 'index.ts', styles: 'web/styles.css' },
   format: 'esm',
   splitting: true,
-  plugins: [withoutAsyncHooks, rememberDirections, sqliteWorkerAt(urlOf(outputOf(worker, SQLITE_WORKER)[0]))],
+  plugins: [
+    withoutAsyncHooks,
+    rememberDirections,
+    handleRefusedPlay,
+    sqliteWorkerAt(urlOf(outputOf(worker, SQLITE_WORKER)[0])),
+  ],
 });
 
 const [appFile, { imports }] = outputOf(app, 'index.ts');

@@ -24,6 +24,7 @@ jest.mock('expo-audio', () => ({
       'play',
       'pause',
       'remove',
+      'release',
       'setPlaybackRate',
       'setActiveForLockScreen',
       'clearLockScreenControls',

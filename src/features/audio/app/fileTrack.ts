@@ -84,6 +84,8 @@ export function createFileTrack({ url, timings, title }: Recording, events: Trac
       player.pause();
       player.clearLockScreenControls();
       player.remove();
+      // On a phone `remove` only unlists the player, and its decoder would live until garbage collection.
+      player.release();
     },
   };
 }

@@ -49,6 +49,7 @@ describe('from a file', () => {
     expect(state).toMatchObject({ playing: false, place: null });
     expect(events.onFinished).toHaveBeenCalledTimes(1);
     expect(player().remove).toHaveBeenCalled();
+    expect(player().release).toHaveBeenCalled();
   });
 
   test('it starts at a chosen sentence, ignoring reports from before the seek', () => {
