@@ -155,6 +155,18 @@ describeInBrowser('the word sheet', () => {
     await page.getByText('meaning of madera').waitFor();
   });
 
+  test('once the server is known to be out of reach, the sheet does not wait for it', async () => {
+    await publishStory(suite.server.db, BENCHES, { glossedIn: null });
+    const page = await suite.open();
+    await openStory(page, 'Un parque nuevo');
+    await page.route('**/lookup?*', () => undefined);
+    await page.context().setOffline(true);
+    await page.getByText('Offline', { exact: true }).last().waitFor();
+    await word(page, 'madera').click();
+    // Less than a request's time-out.
+    await page.getByText('Definition unavailable offline').waitFor({ timeout: 8000 });
+  });
+
   test('a word saved offline without a definition gets one when next online', async () => {
     const { versions } = await publishStory(suite.server.db, BENCHES, { glossedIn: null });
     const page = await suite.open();
