@@ -106,6 +106,47 @@ describeInBrowser('Today, Archive and offline reading', () => {
     await page.getByText('Noticia vieja').waitFor();
   });
 
+  test('a reload keeps the level, and Back leaves the story in one step', async () => {
+    await publishStory(suite.server.db, RAIN);
+    const page = await suite.open();
+    await openStory(page, 'Llueve mucho');
+    await page.getByRole('radio', { name: 'Advanced' }).click();
+    await page.waitForURL(/level=advanced/);
+    await page.reload();
+    await word(page, 'tregua').waitFor();
+    await page.goBack();
+    await button(page, 'Refresh').waitFor();
+  });
+
+  test('on a desktop the keys scroll a story at once, and so does the wheel beside the column', async () => {
+    await publishStory(suite.server.db, RAIN);
+    const page = await suite.open({ viewport: { width: 1280, height: 500 }, settings: { defaultLevel: 'advanced' } });
+    await openStory(page, 'Un temporal sin tregua');
+    await page.getByText('Source').waitFor();
+    const top = async () => (await word(page, 'tregua').boundingBox()).y;
+    await page.mouse.move(100, 250);
+    const atStart = await top();
+    await page.mouse.wheel(0, 100);
+    await eventually(async () => expect(await top()).toBe(atStart - 100));
+    await page.keyboard.press('PageDown');
+    await eventually(async () => expect(await top()).toBeLessThan(atStart - 300));
+  });
+
+  test('a link to a story that cannot be fetched can be tried again', async () => {
+    const { id } = await publish('Noticia de hoy');
+    const page = await suite.open({
+      serviceWorkers: 'block',
+      prepare: (blank) => blank.route('**/articles?*', (route) => route.abort()),
+    });
+    // A sync that succeeds would ask for the stories again by itself.
+    await page.route('**/sync', (route) => route.abort());
+    await page.goto(`${suite.server.url}/read/${id}`);
+    await page.getByText('This text is not on this device yet').waitFor();
+    await page.route('**/articles?*', (route) => route.continue());
+    await button(page, 'Try again').last().click();
+    await word(page, 'noticia').waitFor();
+  });
+
   test('a device that has no stories says so when the server fails, and recovers', async () => {
     await publish('Noticia de hoy');
     const page = await suite.open({

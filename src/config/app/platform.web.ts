@@ -11,6 +11,19 @@ export type Obstacle = 'otherTab' | 'insecure';
 // The content security policy forbids the code that zod would generate.
 config({ jitless: true });
 
+/** On a wide screen the wheel also scrolls the column from beside it. */
+function scrollFromMargin({ target, deltaY, ctrlKey }: WheelEvent): void {
+  const inMargin = target instanceof Element && target.querySelector('main') !== null;
+  if (!inMargin || ctrlKey) return;
+  const scrolls = (element: Element): boolean =>
+    element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === 'auto';
+  document
+    .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+    .find(scrolls)
+    ?.scrollBy(0, deltaY);
+}
+window.addEventListener('wheel', scrollFromMargin, { passive: true });
+
 /** After a reload the page before this one takes a moment to let go. */
 const OTHER_TAB_AFTER_MS = 500;
 

@@ -18,6 +18,7 @@ import type { WordUse } from '../../words/model/wordUses';
 import { ArticleText } from './ArticleText';
 import { Notice, TapHint } from './Notice';
 import { ReaderBar } from './ReaderBar';
+import { useKeyboardScrolling } from './useKeyboardScrolling';
 import { useMarkRead } from './useMarkRead';
 import { useWordPanel } from './useWordPanel';
 import type { Viewport } from './viewport';
@@ -48,6 +49,7 @@ export function Article({ story, version, saved, viewport, firstParagraph }: Art
   const { nativeLang, showReadings } = useProfile();
   const changeProfile = useChangeProfile();
   const [translated, setTranslated] = useState(false);
+  useKeyboardScrolling(viewport.contentRef);
   const finish = useMarkRead(version, viewport);
   const narration = useNarration(version, finish);
   const panel = useWordPanel(version, viewport);

@@ -1,8 +1,9 @@
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../../shared/app/components/OfflineBanner';
 import { Screen } from '../../../shared/app/components/Screen';
 import { ScreenHeader } from '../../../shared/app/components/ScreenHeader';
+import { useAfterPaint } from '../../../shared/app/components/useAfterPaint';
 import { useI18n } from '../../../shared/app/i18n/i18n';
 import { categoryNames } from '../../../shared/app/i18n/messages/categories';
 import type { StackRoutes } from '../../../shared/app/routes';
@@ -18,6 +19,17 @@ import { NothingToRead } from './NothingToRead';
 import { useStory } from './useStory';
 import { useVersions } from './useVersions';
 import { createViewport } from './viewport';
+
+/** Puts a chosen level into the address, so that a reload keeps it. That waits until the new text is drawn. */
+function KeepLevel({ level }: { level: Level }): null {
+  const navigation = useNavigation<NavigationProp<StackRoutes, 'Reader'>>();
+  const drawn = useAfterPaint(level, level);
+  const kept = useRef(level);
+  useEffect(() => {
+    if (drawn !== kept.current) navigation.setParams({ level: (kept.current = drawn) });
+  }, [navigation, drawn]);
+  return null;
+}
 
 function StoryReader({ story, wantedLevel }: { story: Story; wantedLevel: Level }): ReactElement {
   const { studyLang, nativeLang } = useProfile();
@@ -38,6 +50,7 @@ function StoryReader({ story, wantedLevel }: { story: Story; wantedLevel: Level 
   return (
     <>
       <LevelHeader story={story} level={level} onChange={switchLevel} />
+      <KeepLevel level={level} />
       <OfflineBanner />
       {typeof current === 'string' ? (
         <NothingToRead absence={current} onRetry={retry} />

@@ -21,7 +21,7 @@ export function useStory(
     selectFromResult: ({ currentData }) => ({ page: currentData }),
   });
   const onDevice = find(page);
-  const { isError: unlisted } = latestStoriesDownload.useQueryState(onDevice ? skipToken : lang);
+  const listing = latestStoriesDownload.useQuery(onDevice ? skipToken : lang);
   const asksServer = page !== undefined && !onDevice && date !== undefined && daySchema.safeParse(date).success;
   const ofDay = storyQueries.useStoriesOfDayQuery(asksServer ? { lang, date } : skipToken);
 
@@ -31,9 +31,9 @@ export function useStory(
 
   function absence(): Absence {
     if (asksServer) return ofDay.currentData ? 'gone' : ofDay.isError ? 'unreachable' : 'loading';
-    return page ? 'gone' : unlisted ? 'unreachable' : 'loading';
+    return page ? 'gone' : listing.isError ? 'unreachable' : 'loading';
   }
   // A story that leaves the latest days while it is open stays, unless it turns out to be withdrawn.
   const story = found ?? (absence() === 'gone' ? undefined : lastFound) ?? absence();
-  return { story, retry: () => void (asksServer && ofDay.refetch()) };
+  return { story, retry: () => void (asksServer ? ofDay : listing).refetch() };
 }
