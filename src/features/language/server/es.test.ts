@@ -22,6 +22,7 @@ test.each([
   ['changing stems', 'Las [niñas|niña] [juegan|jugar] mientras [nieva|nevar] y [huele|oler] a pan.'],
   ['plurals that change spelling', 'Los [jóvenes|joven] tienen dos [lápices|lápiz] [carísimos|caro].'],
   ['the first person', 'Me [llamo|llamar] Ana y [trabajo|trabajar|VERB] en un banco.'],
+  ['a first person spelt like a commoner word', '[Como|comer|VERB] pan. [Estudio|estudiar|VERB] español.'],
   ['a headline', '[Sube|subir|VERB] el precio de [la|el|DET] luz'],
   ['months are words, and surnames are names', 'El [Sr.|señor] [García|García|PROPN] llegó en [octubre|octubre|NOUN].'],
 ])('%s', (_name, marked) => expectTaps('es', marked));

@@ -2,6 +2,7 @@ import { knows } from '../../../../test/language/analysed';
 import { expectTaps } from '../../../../test/language/taps';
 
 test.each([
+  ['a first person spelt like a commoner word', '[Como|comer|VERB] pão.'],
   ['pt-clitic', 'O governo vai [vendê|vender]-[lo|o|PRON] na [quarta-feira|quarta-feira].'],
   [
     'other verbs that lose a consonant',

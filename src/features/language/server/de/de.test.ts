@@ -18,6 +18,8 @@ describe('separable verbs', () => {
     ['Ich warte auf den Bus.', ''],
     ['Das Licht ist aus.', ''],
     ['Er lernt es nach und nach.', ''],
+    ['Er arbeitete über Jahre hinweg.', ''],
+    ['Er lachte von Anfang an.', ''],
   ])('%s', async (sentence, expected) => {
     const words = await wordsOf('de', sentence);
     const pairs = words.flatMap(({ head, text, lemma }) => {
@@ -45,12 +47,27 @@ test.each([
   ['a second past tense', 'Das Bild [hing|hängen] dort.'],
   ['comparison', 'Die [Bäume|Baum] sind [höher|hoch] als die [ältesten|alt] Häuser.'],
   ['a verb that is always reflexive', 'Er [befand|sich befinden] sich im Haus.'],
+  ['a plural that looks like an infinitive', 'Er macht viele [Reisen|Reise], und beim [Reisen|Reisen] lernt er.'],
+  ['an adjective in a title', 'Im [Dreißigjährigen|dreißigjährig|ADJ] Krieg gab er den [Armen|Arme|NOUN] Geld.'],
+  ['an adjective used as a noun for a thing', 'Sie sagt etwas [Spannendes|spannend] im [Dänischen|dänisch].'],
+  ['an unlisted adjective in -los', 'Die [brückenlosen|brückenlos|ADJ] Täler sind schön.'],
+  ['a decade', 'In den [1980ern|1980er] war das anders.'],
+  ['plurals of loanwords', 'Die [Medien|Medium] zeigen die [Daten|Daten].'],
+  ['an adjective before the verb of its clause', 'Ich [weiß|wissen], dass das Haus [weiß|weiß|ADJ] ist.'],
+  ['the forms of all', '[Alle|all] Kinder essen [alles|all].'],
+  ['a small letter after a hyphen', 'Das [Make-up|Make-up] ist teuer.'],
   ['a headline in capitals', 'NEUE [REGELN|Regel] FÜR [KINDER|Kind]'],
 ])('%s', (_name, marked) => expectTaps('de', marked));
 
 test('divides a compound of the moment, but not a word of the dictionary', async () => {
   expect(await textsOf('de', 'Brexit-Abstimmung, E-Mail, U-Bahn-Fahrplan, 20-jährige')).toEqual(
     'Brexit Abstimmung E-Mail U-Bahn Fahrplan 20-jährige'.split(' '),
+  );
+});
+
+test('divides a hyphenated pair of whole nouns', async () => {
+  expect(await textsOf('de', 'U-Bahn-Haltestelle, Menü-Leiste, T-Shirt')).toEqual(
+    'U-Bahn Haltestelle Menü Leiste T-Shirt'.split(' '),
   );
 });
 

@@ -1,8 +1,9 @@
 import type { Language } from '../language';
 import { converted, derive, splitAtHyphens, type Grammar, type Lexicon, type Parse } from '../tagger/grammar';
-import { isLowerCase, spellLemma, withCapitalsOf } from '../tagger/parseWord';
+import { isCapitalised, isLowerCase, spellLemma, withCapitalsOf } from '../tagger/parseWord';
 import { taggedLanguage } from '../tagger/taggedLanguage';
 import { wordSet } from '../wordSet';
+import { correctNouns } from './nounsAndAdjectives';
 import { linkSeparableVerbs, PARTICLES } from './separableVerbs';
 
 const ALWAYS_REFLEXIVE = wordSet(`
@@ -26,6 +27,10 @@ function isModifier(text: string, lexicon: Lexicon): boolean {
 }
 
 function joinedParses(front: string, last: string, lexicon: Lexicon): Parse[] {
+  if (/^lose[mnrs]?$/.test(last) && isModifier(front, lexicon)) {
+    const inflection = `${last.slice('los'.length)}+`;
+    return [{ lemma: `${front}los`, pos: 'ADJ', inflection, rarity: 0, derivation: '+compound' }];
+  }
   const heads = lexicon(last);
   const particle = front.replace(/(?<=.)zu$/, '');
   const verbs = PARTICLES.has(particle) ? heads.filter(({ pos }) => pos === 'VERB') : [];
@@ -69,9 +74,15 @@ function convert(parse: Parse, key: string): Parse[] {
 function spell(parse: Parse, text: string): string {
   if (parse.pos !== 'NOUN') return spellLemma(parse, text);
   const isShouted = text.length > 5 && !text.includes('-') && text === text.toUpperCase();
+  if (/^\d+ern$/.test(text)) return text.slice(0, -1);
   const lemma = isShouted ? parse.lemma : withCapitalsOf(text, parse.lemma);
+  if (lemma === text && isCapitalised(text)) return lemma;
   return lemma.replace(/^\p{Ll}|(?<=-)\p{Ll}(?=[^-]*$)/gu, (letter) => letter.toUpperCase());
 }
+
+/** A listed word needs its hyphen where a part is no word alone: "E-Mail", "Make-up". */
+const isFixed = (key: string, lexicon: Lexicon): boolean =>
+  lexicon(key).some(({ pos }) => pos !== 'NOUN' || !/\p{L}{3}-\p{L}{4,}$/u.test(key));
 
 export const german: Grammar = {
   lang: 'de',
@@ -81,14 +92,17 @@ export const german: Grammar = {
   // Compounds of the moment ("Brexit-Abstimmung") are learnt by their parts. Names and "20-jährig" stay whole.
   split(word, _sentence, lexicon) {
     const last = /-(\p{Lu}[^-]{2,})$/u.exec(word.text)?.[1]?.toLowerCase();
-    const endsInNoun = last && parse(last, lexicon).some(({ pos, rarity }) => pos === 'NOUN' && rarity <= 2);
-    return endsInNoun ? splitAtHyphens(word, (text) => lexicon(text.toLowerCase()).length > 0) : [word];
+    const parses = last ? parse(last, lexicon) : [];
+    const mayBeName = parses.some(({ pos }) => pos === 'PROPN');
+    const endsInNoun = parses.some(({ pos, rarity }) => pos === 'NOUN' && (rarity <= 2 || !mayBeName));
+    return endsInNoun ? splitAtHyphens(word, (text) => isFixed(text.toLowerCase(), lexicon)) : [word];
   },
   parse,
   convert,
   spell,
   finish(words, lexicon) {
     linkSeparableVerbs(words, lexicon);
+    correctNouns(words, lexicon);
     for (const word of words)
       if (word.pos === 'VERB' && ALWAYS_REFLEXIVE.has(word.lemma)) word.lemma = `sich ${word.lemma}`;
   },

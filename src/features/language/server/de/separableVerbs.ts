@@ -17,6 +17,9 @@ export const PARTICLES = new Set([...FREE_PARTICLES, ...LISTED_PARTICLES]);
 
 const isParticle = (key: string) => PARTICLES.has(key);
 
+const LONGEST_PHRASE = 5;
+const CLOSED_PHRASE =
+  /über .*(?:jahre|jahrzehnte|jahrhunderte|monate|wochen|tage|zeit|zeitraum|grenzen|generationen) hinweg$|von (?:anfang|beginn|nun|jetzt|da|heute|klein|kindheit|geburt) (?:an|auf)$/;
 const CLOSES_CLAUSE = wordSet('und oder sowie aber sondern denn als wie');
 const isVerb = (word?: TaggedWord) => word?.pos === 'VERB' || word?.pos === 'AUX';
 
@@ -24,6 +27,9 @@ const isVerb = (word?: TaggedWord) => word?.pos === 'VERB' || word?.pos === 'AUX
 function standsAsParticle(words: readonly TaggedWord[], at: number): boolean {
   const [word, next, afterNext] = words.slice(at, at + 3);
   if (!word || !isParticle(word.key) || word.pos === 'NOUN') return false;
+  // "Über Jahre hinweg" and "von Anfang an" close a preposition's phrase.
+  const phrase = words.slice(Math.max(0, at - LONGEST_PHRASE), at + 1).map(({ key }) => key);
+  if (CLOSED_PHRASE.test(phrase.join(' '))) return false;
   if (word.pause !== '') return word.pause !== '%';
   // "Nach und nach" and "ab und zu" are adverbs.
   if (CLOSES_CLAUSE.has(next?.key ?? '')) return !isParticle(afterNext?.key ?? '') || afterNext?.pos === 'DET';

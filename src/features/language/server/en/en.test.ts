@@ -18,6 +18,8 @@ test.each([
   'He walked up the hill.',
   'She worked on the bridge.',
   'It takes up to five days.',
+  'They won back the city.',
+  'They live together.',
   'We came out of the cave.',
 ])('a preposition makes no phrasal verb: %s', async (text) => {
   expect((await wordsOf('en', text)).filter(({ head }) => head !== undefined)).toEqual([]);
@@ -41,6 +43,13 @@ test.each([
   ['She met Steve Jobs there.', 'Jobs', 'Jobs', 'PROPN'],
   ['She met Bill Gates there.', 'Bill', 'Bill', 'PROPN'],
   ['She met Theresa May there.', 'May', 'May', 'PROPN'],
+  ['She sat in the waiting room.', 'waiting', 'waiting', 'NOUN'],
+  ['He works, lives and sleeps there.', 'lives', 'live', 'VERB'],
+  ['The border guards shot two men.', 'shot', 'shoot', 'VERB'],
+  ['At best it helps.', 'best', 'well', 'ADV'],
+  ['It is tea, as opposed to coffee.', 'opposed', 'oppose', 'VERB'],
+  ['The troops left.', 'troops', 'troops', 'NOUN'],
+  ['He met many leading scientists.', 'leading', 'lead', 'VERB'],
   ['Heavy Storms Close Schools in Kenya', 'Storms', 'storm', 'NOUN'],
 ])('%s: %s is %s', async (text, word, lemma, pos) => {
   expect(await tap('en', text, word)).toMatchObject({ lemma, pos });

@@ -42,7 +42,7 @@ const INFLECTIONS: Partial<Record<Pos, Inflection[]>> = {
 // Words that look inflected, but that a learner looks up as they stand.
 const OWN_LEMMAS = wordSet(`news data media politics economics physics mathematics ethics athletics electronics genetics
   logistics series species means headquarters clothes thanks goods savings earnings surroundings outskirts premises
-  proceedings customs remains odds jeans trousers pants sunglasses congratulations diabetes measles graffiti dice capita
+  proceedings troops customs remains odds jeans trousers pants sunglasses congratulations diabetes measles graffiti dice capita
   more most less least further former latter upper inner outer elder utmost bitter proper modest honest
   earnest owner number liver stranger offer`);
 const MOSTLY_PAST = wordSet('fell saw found felt');

@@ -16,6 +16,9 @@ const WITH_OBJECT = new Set(
 );
 const MOVEMENT = wordSet('walk run climb go come drive ride sail roll fly move fall jump swim march slide');
 const DIRECTIONS = wordSet('back away forward together');
+/** With these, "back" only says that something returns, and each word keeps its own meaning. */
+const TRANSFER = wordSet('win buy send hand throw');
+const JOINS_IDIOMATICALLY = wordSet('put get piece pull');
 const OBJECT_PRONOUNS = wordSet(
   'it them him her me us you this that these those itself themselves himself herself everything something',
 );
@@ -39,6 +42,8 @@ export function linkPhrasalVerbs(sentence: string, tokens: Token[], isListed: (v
     if (particle === 'up' && next === 'to' && tokens[at + 2]?.pos === 'NUM') return false;
     // "Walked away" and "sent it back to Rome" are plain movement.
     if (DIRECTIONS.has(particle) && (MOVEMENT.has(verb) || /^(?:to|from|into|towards?)$/.test(next))) return false;
+    if (particle === 'back' && TRANSFER.has(verb)) return false;
+    if (particle === 'together' && !JOINS_IDIOMATICALLY.has(verb)) return false;
     const isAdjacent = at === verbAt + 1;
     if (!isAdjacent && (verb === 'have' || verb === 'do')) return false;
     if (!opensNounPhrase(at + 1))

@@ -31,6 +31,9 @@ const STRANDED = wordSet('over behind before outside inside around beyond below 
 const TAKES_ADJECTIVE =
   /^(?:is|are|was|were|be|ha[vsd]|seem|remain|look|fe[el]|f[io]u?nd|g[eo]t|go|went|stay|ma[kd]|prove|sound|turn|gr[oe]w|ke[ep]|appear)/;
 const NUMBER = /^(?:\d[\d.,:-]*|[a-z]+ty-(?:one|two|three|four|five|six|seven|eight|nine))$/;
+const NAMED_BY_PURPOSE = wordSet(
+  'room rooms pool machine machines period season process system systems centre center station stations ground lot',
+);
 const TAKES_GERUND = /^(?:start|beg[iau]n|stop|keep|kept|continue|avoid)/;
 
 const followsBe = (place: Place): boolean => {
@@ -64,6 +67,10 @@ function presentParticiple(lexicon: Lexicon, place: Place): Pos {
   const { pos, before, after } = place;
   const asNoun = usesAs(lexicon, place, 'NOUN');
   if (opensObject(after) && !isArticle(before) && !isTagged(before, 'ADJ')) return 'VERB';
+  // A sitting room is for sitting; it does not sit.
+  if (asNoun >= 0 && isOneOf(NAMED_BY_PURPOSE, after) && !isOneOf(BE, before) && !isTagged(before, 'VERB', 'PRON'))
+    return 'NOUN';
+  if (pos === 'NOUN' && isTagged(after, 'NOUN') && usesAs(lexicon, place, 'ADJ') >= asNoun) return 'VERB';
   if (pos === 'VERB') {
     const isThing = isArticle(before)
       ? !isNominal(after) || asNoun >= FAMILIAR_USES
@@ -85,6 +92,7 @@ function pastParticiple(lexicon: Lexicon, place: Place): Pos {
   const governor = pastAdverbs(place, 'before');
   const asAdjective = usesAs(lexicon, place, 'ADJ');
   if ((isOneOf(HAVE, governor) && !isNominal(after)) || after?.lower === 'by') return 'VERB';
+  if (before?.lower === 'as' && after?.lower === 'to') return 'VERB';
   if (isOneOf(LINKING, before) && asAdjective >= 0 && !opensObject(after)) return 'ADJ';
   if (pos === 'NOUN') return usesAs(lexicon, place, 'NOUN') < 0 ? 'VERB' : pos;
   const followsSubject = isTagged(governor, 'NOUN', 'PROPN', 'PRON') && !isNominal(after);
@@ -114,6 +122,11 @@ function nounIsVerb(place: Place, asNoun: number, asVerb: number, isInflected: b
   const governor = pastAdverbs(place, 'before');
   if (asVerb < 0 || isArticle(before)) return false;
   if (isOneOf(SUBJECTS, governor)) return true;
+  // "Guards shot two": a past tense between a plural and a number.
+  if (isInflected && !lower.endsWith('s') && isPlural(before) && isTagged(after, 'NUM', 'DET', 'PROPN')) return true;
+  const partner = isTagged(after, 'CCONJ') && !before ? after?.after : undefined;
+  if (lower.endsWith('s') && partner?.pos === 'VERB' && partner.lower.endsWith('s') && !place.opensSentence)
+    return true;
   if (opensObject(after) && !isTagged(before, 'ADJ', 'ADP', 'DET', 'VERB') && asVerb * 3 >= asNoun) return true;
   if (lower.endsWith('s')) {
     // "The ticket grants access": a singular subject, and something to act on.
@@ -190,6 +203,7 @@ function closedClass(place: Place): Pos | undefined {
   if (place.pos === 'ADP' && STRANDED.has(lower) && (!after || isTagged(after, 'CCONJ'))) return 'ADV';
   if (lower === 'others') return 'NOUN';
   if (/^(?:pro|anti|non)-/.test(lower) && isTagged(after, 'NOUN')) return 'ADJ';
+  if (/^(?:best|worst)$/.test(lower) && before?.lower === 'at' && !isNominal(after)) return 'ADV';
   if (lower === 'least' && before?.lower === 'at') return 'ADJ';
   if (/^(?:Will|May)$/.test(written) && (!place.opensSentence || isTagged(after, 'PROPN'))) return 'PROPN';
   return place.pos === 'AUX' || (place.pos === 'VERB' && HAVE.has(lower)) ? auxiliaryOrVerb(place) : undefined;

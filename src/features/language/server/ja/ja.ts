@@ -3,8 +3,10 @@ import { loadFrequency } from '../frequency';
 import type { Language } from '../language';
 import { loadWordTable } from '../wordTable';
 import { compoundAt, type Unit } from './compounds';
+import { readNumbers } from './numbers';
 import { continuesInflection, makesVerb } from './inflection';
 import { hasKanji } from './kana';
+import { splitLoanwords, splitName } from './splitWords';
 import { loadMorphemes, type Morpheme } from './morphemes';
 import { posOf } from './partsOfSpeech';
 import { lemmaReadingOf, readInContext } from './readings';
@@ -40,7 +42,10 @@ export function loadLanguage(): Language {
 
   return {
     tokenize(sentence) {
-      const morphemes = morphemesOf(sentence).map((morpheme) => readInContext(sentence, morpheme));
+      const morphemes = morphemesOf(sentence)
+        .flatMap((morpheme) => splitName(compounds, morpheme))
+        .flatMap((morpheme) => splitLoanwords(compounds, frequency, morpheme))
+        .map((morpheme) => readInContext(sentence, morpheme));
       const tokens: Token[] = [];
       for (const [at, first] of morphemes.entries()) {
         if (first.start < (tokens.at(-1)?.end ?? 0) || !WORD_CHARACTER.test(first.text)) continue;
@@ -52,6 +57,7 @@ export function loadLanguage(): Language {
         }
         tokens.push(token);
       }
+      readNumbers(sentence, tokens);
       return tokens;
     },
     knows: (surface, { lemma }) =>

@@ -2,7 +2,7 @@ export const NUMERAL = /^第?[〇零一二两三四五六七八九十百千万�
 
 /** Grammatical words, which do not fuse with a neighbour unless the dictionary says so. */
 export const STANDS_ALONE: ReadonlySet<string> = new Set(
-  '的了着过是在有和与及或而并且但也都就还又再才却则便已将把被让使给对从向于为以由到至不没未很太最更我你您他她它们这那其之所个等年月日时后前中上下里内外吗呢吧啊说称要会能可应来去一二两三四五六七八九十百千万亿几多各每某该此因若如即仍曾正只约共名位次种岁',
+  '的了着过是在有和与及或而并且但也都就还又再才却则便已将把被让使给对从向于为以由到至不没未很太最更我你您他她它们这那其之所个等年月日时后前中上下里内外吗呢吧啊说称要会能可应来去一二两三四五六七八九十百千万亿几多各每某该此因若如即仍曾正只约共名位次种岁得',
 );
 
 const FOREIGN_SOUNDS =

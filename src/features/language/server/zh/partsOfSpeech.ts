@@ -25,11 +25,11 @@ const FIXED_WORDS: [Pos, string][] = [
   ['ADP', '于 从 对 把 向 对于 关于 由于 因为 因 为了 除了 自 据 按照 随着 往 比'],
   [
     'VERB',
-    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 前往 指 而言 都是 又称 称 给 例如 只有 总是 无法 如同 身为',
+    '是 有 没有 在 为 以 由 到 用 让 使 令 至 像 如 通过 根据 经 经过 作为 位于 包括 成为 当 来 去 无 不是 就是 也是 还有 前往 指 而言 都是 又称 称 给 例如 只有 无法 如同 身为 名为 称为 分为',
   ],
   [
     'ADV',
-    '则 却 并 不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇 将近',
+    '则 却 并 不 没 未 很 都 也 还 就 才 又 再 更 最 已 已经 将 曾 曾经 正在 正 只 仅 约 大约 共 一直 非常 太 较 便 仍 亦 即 均 皆 一起 相当 十分 这么 那么 更为 较为 相 先后 不断 从此 每当 颇 将近 总是',
   ],
   ['ADJ', '一样 少数 一些 许多 很多 不少 不同 大量 著名 新 大 小 高 好 多 少量 众多 相关 相同 相似'],
   [
@@ -38,6 +38,9 @@ const FIXED_WORDS: [Pos, string][] = [
   ],
 ];
 const FIXED = new Map(FIXED_WORDS.flatMap(([pos, words]) => [...wordSet(words)].map((word) => [word, pos])));
+
+/** 民主党 and 证监会 are made of words, and worth a card. */
+const INSTITUTION = /..[党会院局部]$/;
 
 const OPEN = ['NOUN', 'VERB', 'ADJ', 'ADV'] as const;
 type Scores = [noun: number, verb: number, adjective: number, adverb: number];
@@ -70,6 +73,7 @@ const VERB_BONUS = 2.5;
 const BEFORE_VERB = wordSet('所 被 地 来 去 以 而 并 则 却 且');
 const DEGREE = wordSet('很 最 更 更为 较为 极为 最为 非常 太 较 十分 相当 比较 极 更加 越来越 如此 特别');
 const TAKES_ACTION_NOUN = wordSet('进行 受到 得到 做出 作出 予以 加以 展开 开展 接受 提供 获得 遭到 有 没有 经过');
+const MANNER_BEFORE_VERB = wordSet('主要 直接 完全 正式 积极 严重 充分 成功 长期 大量 共同 广泛 迅速 基本 一般 全面');
 const ASPECT = wordSet('了 着 过');
 
 const lexicalScores = remembered((evidence): Scores => {
@@ -88,6 +92,7 @@ function fixedPos({ text, entry }: ChineseWord): Pos | undefined {
   if (/^\d/.test(text) || NUMERAL.test(text)) return 'NUM';
   if (/^[最更较很].$/.test(text) && entry?.glosses === '') return 'ADJ';
   if (!entry) return /^\p{Ll}/u.test(text) ? 'X' : /^\p{sc=Han}/u.test(text) && !looksLikeName(text) ? 'NOUN' : 'PROPN';
+  if (entry.glosses === 'N' && INSTITUTION.test(text)) return 'NOUN';
   if (entry.glosses === 'N' && /^(?:n|f|s|t)$/.test(entry.tag) && !isTransliteration(text) && text.length > 1)
     return 'NOUN';
   if (entry.glosses === 'N' || (!entry.glosses && /^n[rs]/.test(entry.tag) && looksLikeName(text))) return 'PROPN';
@@ -144,6 +149,9 @@ function contextScores(word: string, before?: Neighbour, after?: Neighbour): Sco
   clue(before?.pos === 'NOUN' && after?.pos === 'ADP', 0, 0.5, 0, 0);
   clue(after?.pos === 'CCONJ' || next === '等', 1, 0, 0, -1);
   clue(next === '地', -2, 0, 2, 1);
+  clue(/^[此本]$/.test(previous) && word.length === 1, 2, 0, 0, 0);
+  clue(MANNER_BEFORE_VERB.has(word) && (after?.pos === 'VERB' || after?.pos === 'ADP'), 0, 0, 0, 4);
+  clue(nounFollows && word.length === 2 && (before?.pos === 'ADJ' || before?.pos === 'DET'), 1, 0, 0, 0);
   clue(!after, 0.3, 0, 0, -3);
   return clues;
 }

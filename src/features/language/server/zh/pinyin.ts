@@ -83,7 +83,7 @@ const BY_CONTEXT: Record<string, (context: Context) => string> = {
   教: ({ before, after }) => ((after.text && after.text !== '的') || before.pos === 'PRON' ? 'jiāo' : 'jiào'),
   干: (context) => (graded(context) || /^[晒变擦吹烘]/.test(context.before.text) ? 'gān' : 'gàn'),
   数: (context) => (hasAspect(context) || /^(?:一|不清|钱)/.test(context.after.text) ? 'shǔ' : 'shù'),
-  倒: ({ after }) => (/^(?:水|茶|酒|垃圾|入|进|是|也|车|一|杯|掉)/.test(after.text) ? 'dào' : 'dǎo'),
+  倒: ({ ahead }) => (/^(?:了?一?[杯碗点]|了?(?:水|茶|酒|垃圾)|[入进是也车一掉])/.test(ahead) ? 'dào' : 'dǎo'),
   中: ({ before, after }) =>
     (after.text === '了' && before.pos !== 'NOUN') || /^[击射打猜选看]$/.test(before.text) ? 'zhòng' : 'zhōng',
   差: (context) => (context.before.pos === 'NOUN' && !context.after.text ? 'chā' : 'chà'),
@@ -105,6 +105,7 @@ const BY_CONTEXT: Record<string, (context: Context) => string> = {
   起来: () => 'qǐ lai',
   地方: () => 'dì fang',
   东西: ({ after }) => (/^(?:方向|走向|两|南北|部)/.test(after.text) ? 'dōng xī' : 'dōng xi'),
+  背着: ({ ahead }) => (/^[^，。]{0,5}(?:包|孩子|行李|枪|吉他|债)/.test(ahead) ? 'bēi zhe' : 'bèi zhe'),
   大意: (context) => (graded(context) ? 'dà yi' : 'dà yì'),
 };
 

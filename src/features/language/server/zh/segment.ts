@@ -6,7 +6,10 @@ import { isTransliteration, NUMERAL, STANDS_ALONE } from './characters';
 import type { Lexicon } from './lexicon';
 
 const LONGEST_NAME = 9;
-const CLASSIFIER_AND_NOUN = /^(?:[个种只条张名位家本间](?![月子])\p{sc=Han}|[万千余多][人年名元米])$/u;
+const CLASSIFIER_AND_NOUN = /^(?:[个种只条张名位家本间杯碗瓶件](?![月子])\p{sc=Han}|[万千余多][人年名元米])$/u;
+const CLASSIFIER = /^[条张家本间杯碗瓶件项座辆架艘颗部所场支块篇首]$/;
+const POINTS_AND_COUNTS = /^[这那][种条位件项次]$/;
+const VERB_AND_PARTICLE = /^[^彼][得点]$/;
 
 export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] {
   const jieba = Jieba.withDict(readLanguageAsset('zh-segments.txt'));
@@ -27,9 +30,16 @@ export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] 
   function splitClassifiers(pieces: readonly string[], afterDigit: boolean): string[] {
     return pieces.flatMap((piece, at) => {
       const isCounted = at === 0 ? afterDigit : NUMERAL.test(pieces[at - 1] ?? '');
-      return isCounted && CLASSIFIER_AND_NOUN.test(piece) ? [...piece] : [piece];
+      const isLoosePair = VERB_AND_PARTICLE.test(piece) && !lexicon(piece)?.glosses;
+      return isLoosePair || POINTS_AND_COUNTS.test(piece) || (isCounted && CLASSIFIER_AND_NOUN.test(piece))
+        ? [...piece]
+        : [piece];
     });
   }
+
+  /** 这条河 starts with a classifier, which is no part of a new word. */
+  const followsCount = (pieces: readonly string[], at: number): boolean =>
+    CLASSIFIER.test(pieces[at] ?? '') && /[这那每几该一二两三四五六七八九十]$/.test(pieces[at - 1] ?? '');
 
   /** The dictionary leaves the words that it lacks in pieces: foreign names, long numbers and new compounds. */
   function joinUnlisted(pieces: readonly string[]): string[] {
@@ -39,7 +49,8 @@ export function createSegmenter(lexicon: Lexicon): (sentence: string) => Word[] 
       const name = runLength(pieces, at, (piece) => isTransliteration(piece + piece) && mayBeInName(piece));
       const isWholeName = name > 1 && pieces.slice(at, at + name).some((piece) => lexicon(piece)?.glosses !== 'N');
       const whole = Math.max(number, isWholeName ? name : 0);
-      const length = whole > 1 ? whole : Math.max(1, runLength(pieces, at, isLoose));
+      const loose = followsCount(pieces, at) ? 1 : runLength(pieces, at, isLoose);
+      const length = whole > 1 ? whole : Math.max(1, loose);
       const text = pieces.slice(at, at + length).join('');
       // jieba's character model guesses well once it cannot reach the grammatical words around.
       words.push(...(whole > 1 || length === 1 ? [text] : jieba.cut(text, true)));
