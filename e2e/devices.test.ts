@@ -189,6 +189,13 @@ describeInBrowser('several devices', () => {
     }
   });
 
+  test('a device that has a session but no database is not onboarded again', async () => {
+    await phone.context.route('**/sync', (route) => route.abort());
+    await openSignedIn(phone.page, server, ana);
+    await sees(phone.page, /Español/i);
+    expect(await phone.page.getByRole('tab').count()).toBe(4);
+  });
+
   test('a second tab says why it waits, and takes over when the first closes', async () => {
     await begin(['puente'], phone);
     const second = await phone.context.newPage();

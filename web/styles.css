@@ -32,3 +32,8 @@ body {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+
+/* A covered screen keeps its place and size, but costs nothing to lay out or paint. */
+[inert] {
+  content-visibility: hidden;
+}

@@ -3,11 +3,9 @@ import { once } from 'node:events';
 import { startSession } from '../../src/features/account/server/sessions';
 import { findOrCreateUser } from '../../src/features/account/server/users';
 import { openDatabase } from '../../src/shared/server/database/openDatabase';
-import { packagePath } from '../../src/shared/server/packagePath';
 import { createLocation } from '../../test/server/engines';
+import { BUILT_PROGRAM, processAt } from './command';
 import { eventually } from './eventually';
-
-const BUILT_PROGRAM = packagePath('dist/server/newsvocab.js');
 
 export const requestsTo = (url) =>
   async function request(method, route, { token, body } = {}) {
@@ -32,20 +30,7 @@ export async function startServer(options = {}) {
 
   async function start() {
     const printedBefore = output.length;
-    child = spawn(process.execPath, [program, 'serve', ...args], {
-      cwd: location.dataDir,
-      env: {
-        PATH: process.env.PATH,
-        DATA_DIR: location.dataDir,
-        DATABASE_URL: location.databaseUrl,
-        SECRET: 'a secret for tests only',
-        PORT: port,
-        FEEDS: '',
-        // A file that is not there, so that a look-up fails rather than fetch the default model.
-        LLM_MODEL: 'no-model.gguf',
-        ...env,
-      },
-    });
+    child = spawn(process.execPath, [program, 'serve', ...args], processAt(location, { PORT: port, ...env }));
     const address = await new Promise((resolve, reject) => {
       const hear = (chunk) => {
         output += chunk;

@@ -6,7 +6,7 @@ import {
   type Credentials,
 } from '../../features/account/app/deviceAccounts';
 import { acceptProfile, loadProfile } from '../../features/account/app/profileStorage';
-import type { Profile } from '../../features/account/model/profile';
+import { isOnboarded, type Profile } from '../../features/account/model/profile';
 import type { User } from '../../features/account/model/signIn';
 import { adoptEarlierData } from '../../features/sync/app/adoptEarlierData';
 import { startSync } from '../../features/sync/app/syncEngine';
@@ -43,6 +43,15 @@ async function adoptEarlierIds(db: LocalDatabase, user: User): Promise<void> {
   }
 }
 
+/** A token can outlive the database, as when iOS reinstalls the app. The learner should not be onboarded twice. */
+const fetchProfile = (token: string): Promise<Profile | undefined> =>
+  createHttpClient({ apiUrl: API_URL, token })
+    .get<Profile>('/profile')
+    .then(
+      ({ data }) => data,
+      () => undefined,
+    );
+
 /**
  * Opens the learner's database and starts syncing. `profile` comes with a new sign-in.
  * `onEnding` gets a promise that settles once the device is ready for another sign-in.
@@ -52,10 +61,9 @@ export async function openSession(
   onEnding: (ended: Promise<void>) => void,
 ): Promise<Session> {
   const db = await openLocalDatabase(user.id);
-  if (profile) {
-    await db.write((transaction) => acceptProfile(transaction, profile));
-    await rememberSignIn({ user, token });
-  }
+  const known = profile ?? (isOnboarded(await loadProfile(db)) ? undefined : await fetchProfile(token));
+  if (known) await db.write((transaction) => acceptProfile(transaction, known));
+  if (profile) await rememberSignIn({ user, token });
   await adoptEarlierIds(db, user);
 
   const requests = new AbortController();

@@ -37,3 +37,6 @@ export function wordParts(tokens: readonly Token[], index: number): number[] {
   const head = tokens[index]?.head ?? index;
   return tokens.flatMap((token, at) => (at === head || token.head === head ? [at] : []));
 }
+
+/** Glossaries leave these to look-ups. */
+export const isNameOrNumeral = ({ pos }: Token): boolean => pos === 'PROPN' || pos === 'NUM';

@@ -7,7 +7,8 @@ import {
   usesWithoutSense,
   type StoryGlossary,
 } from '../../words/server/storyWords';
-import { isNameOrNumeral, type WordUse } from '../../words/model/wordUses';
+import { isNameOrNumeral } from '../../../shared/model/tokens';
+import { type WordUse } from '../../words/model/wordUses';
 import { checkGlossary } from './checks/checkGlossary';
 import { runTask } from './modelTask';
 import type { Run } from './run';
@@ -29,7 +30,7 @@ export async function writeGlossary(run: Run, story: PendingStory, glossary: Sto
   const { db, tally } = run;
   const { lang, nativeLang } = glossary;
   const name = `glossary ${story.id} ${lang} ${nativeLang}`;
-  const uses = (await loadStoryUses(db, glossary)).filter((use) => !isNameOrNumeral(use));
+  const uses = (await loadStoryUses(db, glossary)).filter((use) => !isNameOrNumeral(use.token));
   if ((await usesWithoutSense(db, uses, nativeLang)).length === 0) return;
 
   const writeBatch = (batch: WordUse[], index: number): Promise<void> =>

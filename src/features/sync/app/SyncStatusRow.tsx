@@ -14,7 +14,7 @@ import { SPACE } from '../../../shared/app/theme/tokens';
 /** When sync last ran and what still waits, for Settings. */
 export function SyncStatusRow(): ReactElement {
   const { t, formatDate } = useI18n();
-  const { running, lastSyncedAt, waitingCount, refused } = useSelector(selectSyncStatus);
+  const { running, failed, lastSyncedAt, waitingCount, refused } = useSelector(selectSyncStatus);
   const { syncNow } = useServices();
   const online = useOnline();
   const lastRun = lastSyncedAt
@@ -28,6 +28,11 @@ export function SyncStatusRow(): ReactElement {
         <AppText variant="caption" tone="muted">
           {online ? waiting : `${t(commonMessages.offline)} · ${waiting}`}
         </AppText>
+        {failed && online && (
+          <AppText variant="caption" tone="danger">
+            {t(syncMessages.failed)}
+          </AppText>
+        )}
         {refused[0] && (
           <AppText variant="caption" tone="danger">
             {t(syncMessages.refused, { count: refused.length })} ({refused[0].reason})

@@ -44,7 +44,3 @@ export const wordUsesIn = (version: AnalysedText, paragraph: number): WordUse[] 
 /** Every word of the version in reading order, the headline first. */
 export const wordUses = (version: AnalysedText): WordUse[] =>
   paragraphIndexes(version).flatMap((paragraph) => wordUsesIn(version, paragraph));
-
-/** Glossaries leave these to look-ups. */
-export const isNameOrNumeral = ({ token }: Pick<WordUse, 'token'>): boolean =>
-  token.pos === 'PROPN' || token.pos === 'NUM';

@@ -73,6 +73,18 @@ export const syncMessages = {
     hi: '{count, plural, one {# बदलाव बाकी है} other {# बदलाव बाकी हैं}}',
     ar: '{count, plural, zero {لا تغييرات في الانتظار} one {تغيير واحد في الانتظار} two {تغييران في الانتظار} few {# تغييرات في الانتظار} many {# تغييرًا في الانتظار} other {# تغيير في الانتظار}}',
   },
+  failed: {
+    en: 'The last sync failed. It will be tried again.',
+    es: 'La última sincronización falló. Se volverá a intentar.',
+    fr: 'La dernière synchronisation a échoué. Elle sera relancée.',
+    de: 'Die letzte Synchronisierung ist fehlgeschlagen. Sie wird wiederholt.',
+    pt: 'A última sincronização falhou. Haverá nova tentativa.',
+    ru: 'Последняя синхронизация не удалась. Попытка будет повторена.',
+    zh: '上次同步失败，将自动重试。',
+    ja: '前回の同期に失敗しました。自動的に再試行します。',
+    hi: 'पिछला सिंक नहीं हो सका। फिर से कोशिश की जाएगी।',
+    ar: 'فشلت آخر مزامنة، وستُعاد المحاولة.',
+  },
   refused: {
     en: 'Refused by the server, and kept on this device: {count}',
     es: 'Rechazados por el servidor y guardados en este dispositivo: {count}',
