@@ -24,6 +24,7 @@ function jest(name, ...args) {
     '--json',
     `--outputFile=${RESULTS}`,
     '--passWithNoTests',
+    '--silent',
     ...args,
   );
   const results = JSON.parse(readFileSync(RESULTS, 'utf8'));
