@@ -1,14 +1,14 @@
 // Measures how many good texts the checks pass, and how many planted faults they catch.
 //   npx tsx scripts/measure-checks.mts DATA_FOLDER [--tuning] [--langs es,ja] [--from en] [--only Name] [--show]
 // DATA_FOLDER holds news/stories.jsonl (NTREX-128) and levels/onestop.jsonl (OneStopEnglish).
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { checkText, type TextToCheck } from '../src/features/newsroom/server/checks/checkText';
-import type { FaultKind } from '../src/features/newsroom/server/checks/fault';
+import { faultsByCheck, type TextToCheck } from '../src/features/newsroom/server/checks/checkText';
+import { FAULT_KINDS, type Fault, type FaultKind } from '../src/features/newsroom/server/checks/fault';
 import { langSchema, LANGUAGES, writesSpaces, type Lang } from '../src/shared/model/languages';
 import { PLANTERS, rendering, textOf, type Story } from './checks/plantFaults.mts';
+import { seededRandom } from './checks/regression.mts';
 
 const SENTENCES_A_PARAGRAPH = 3;
 const PLANTINGS_A_STORY = 2;
@@ -71,43 +71,40 @@ function withoutConversions(story: Story): Story {
   return Object.fromEntries(LANGUAGES.map((lang) => [lang, kept(lang)])) as Story;
 }
 
-function seededRandom(seed: string): () => number {
-  let draws = 0;
-  return () => createHash('sha1').update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
-}
-
 const results = new Map<string, { lang: Lang; isRight: boolean }[]>();
 const record = (row: string, lang: Lang, isRight: boolean) =>
   results.set(row, [...(results.get(row) ?? []), { lang, isRight }]);
 
-async function expectPass(row: string, input: TextToCheck, shows: boolean): Promise<void> {
-  const faults = await checkText(input);
+const refusals: { lang: Lang; kind: FaultKind }[] = [];
+
+const faultsOf = async (input: TextToCheck) => (await faultsByCheck(input)).flat();
+
+async function expectPass(row: string, input: TextToCheck): Promise<Fault[]> {
+  const faults = await faultsOf(input);
   record(row, input.lang, faults.length === 0);
-  if (options.show && shows)
-    for (const { kind, reason } of faults) console.error(`refused ${input.lang} ${kind}: ${reason}`);
+  if (options.show) for (const { kind, reason } of faults) console.error(`refused ${input.lang} ${kind}: ${reason}`);
+  return faults;
+}
+
+/** The story is checked whole with a sentence to a paragraph, so that each fault names its sentence. */
+async function measureSentences(lines: Story, lang: Lang, from: Lang): Promise<void> {
+  const faults = await faultsOf(rendering(lines[from], from, lines[lang], lang));
+  lines[lang].forEach((line, at) => {
+    const label = new RegExp(at === 0 ? '^The (?:headline|text) ' : `^Paragraphs? (?:\\d+ and )?${at} `);
+    const own = faults.filter(({ reason }) => label.test(reason));
+    record('Passed: sentences', lang, own.length === 0);
+    for (const kind of new Set(own.map((fault) => fault.kind))) refusals.push({ lang, kind });
+    if (options.show)
+      for (const { kind, reason } of own)
+        console.error(`sentence ${lang} ${kind}: ${reason}\n    ${lines[from][at]}\n    ${line}`);
+  });
 }
 
 async function measureStory(lines: Story, lang: Lang, from: Lang): Promise<void> {
+  await measureSentences(lines, lang, from);
   const story = inParagraphs(lines);
-  const whole = rendering(story[from], from, story[lang], lang);
-  await expectPass('Passed: whole stories', whole, true);
-  for (let at = 1; at < lines[lang].length; at++) {
-    // Each sentence stands under the headline, which is counted once, as a sentence of its own.
-    const alone = rendering(
-      [lines[from][0] ?? '', lines[from][at] ?? ''],
-      from,
-      [lines[lang][0] ?? '', lines[lang][at] ?? ''],
-      lang,
-    );
-    const faults = await checkText({ ...alone, source: whole.source });
-    const own = faults.filter(({ reason }) => !reason.startsWith('The headline'));
-    if (at === 1) record('Passed: sentences', lang, own.length === faults.length);
-    record('Passed: sentences', lang, own.length === 0);
-    if (options.show)
-      for (const { kind, reason } of own)
-        console.error(`sentence ${lang} ${kind}: ${reason}\n    ${lines[from][at]}\n    ${lines[lang][at]}`);
-  }
-  const before = new Set((await checkText(whole)).map(({ reason }) => reason));
+  const faults = await expectPass('Passed: whole stories', rendering(story[from], from, story[lang], lang));
+  const before = new Set(faults.map(({ reason }) => reason));
   for (const [name, plant] of Object.entries(PLANTERS)) {
     if (!new RegExp(options.only).test(name)) continue;
     const kinds = CAUGHT_AS.find(([pattern]) => pattern.test(name))?.[1] ?? [];
@@ -116,7 +113,7 @@ async function measureStory(lines: Story, lang: Lang, from: Lang): Promise<void>
       const at = 1 + Math.floor(random() * (story[lang].length - 1));
       const input = plant({ story, lang, from, at, half, random });
       if (!input) continue;
-      const isCaught = (await checkText(input)).some(({ kind, reason }) => kinds.includes(kind) && !before.has(reason));
+      const isCaught = (await faultsOf(input)).some(({ kind, reason }) => kinds.includes(kind) && !before.has(reason));
       record(`Caught: ${name}`, lang, isCaught);
       if (options.show && !isCaught)
         console.error(`missed ${lang} ${name}: ${input.text.paragraphs[at - 1] ?? input.text.paragraphs[0]}`);
@@ -130,7 +127,7 @@ for (const lang of langs) {
     for (const story of readHalf<Story>('news/stories.jsonl'))
       await measureStory(withoutConversions(story), lang, from);
 }
-if (langs.includes('en')) {
+if (langs.includes('en') && new RegExp(options.only).test('teachers')) {
   for (const { elementary, advanced } of readHalf<Record<'elementary' | 'advanced', string[]>>(
     'levels/onestop.jsonl',
   )) {
@@ -143,7 +140,7 @@ if (langs.includes('en')) {
         lang: source.lang,
         paragraphCount: null,
       };
-      await expectPass("Passed: teachers' simplified paragraphs", input, true);
+      await expectPass("Passed: teachers' simplified paragraphs", input);
     }
   }
 }
@@ -155,4 +152,10 @@ for (const [name, rows] of [...results].sort(([a], [b]) => b[0]?.localeCompare(a
   console.log(
     `| ${name} | ${langs.map((lang) => share(rows.filter((row) => row.lang === lang))).join(' | ')} | ${share(rows)} | ${rows.length} |`,
   );
+}
+
+console.log(`\n| Sentences refused | ${langs.join(' | ')} |\n|${'---|'.repeat(langs.length + 1)}`);
+for (const kind of FAULT_KINDS) {
+  const counts = langs.map((lang) => refusals.filter((each) => each.lang === lang && each.kind === kind).length);
+  if (counts.some(Boolean)) console.log(`| ${kind} | ${counts.join(' | ')} |`);
 }

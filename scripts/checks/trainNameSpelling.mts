@@ -1,4 +1,4 @@
-// Learns how foreign names are spelled in Hindi and Arabic, by logistic regression on translated sentences.
+// Learns how foreign names are spelled in Hindi and Arabic, by logistic regression on translated sentences and word lists.
 //   npx tsx scripts/checks/trainNameSpelling.mts DATA_FOLDER
 // DATA_FOLDER holds treebanks/{hi,ar}.conllu (UD PUD) and news/stories.jsonl (NTREX-128), of which only the tuning half is read.
 import { readFileSync } from 'node:fs';
@@ -8,16 +8,19 @@ import {
   spellingFeatures,
   type CaselessLang,
 } from '../../src/features/newsroom/server/checks/names/nameSpelling';
-import { soundOf, soundRuler } from '../../src/features/newsroom/server/checks/names/sound';
+import { consonantsOf, soundOf, soundRuler } from '../../src/features/newsroom/server/checks/names/sound';
+import { nearestWords } from '../../src/features/newsroom/server/checks/names/soundsLike';
+import { readPassage } from '../../src/features/newsroom/server/checks/passage';
+import { readLanguageAsset } from '../../src/features/language/server/wordTable';
 import { writeWordTable } from '../language/assetFiles.mts';
 import type { Story } from './plantFaults.mts';
+import { fitWeights } from './regression.mts';
 
 const SAME_WORD = 0.27;
 const PERHAPS_SAME_WORD = 0.45;
-const EPOCHS = 12;
-const RATE = 0.08;
+const SURELY_SAME_WORD = 0.12;
+const ORDINARY_ONE_IN = { hi: 1, ar: 3 };
 const DECAY = 0.002;
-const SMALLEST_WEIGHT = 0.05;
 
 const [folder] = process.argv.slice(2);
 if (!folder) throw new Error('Give the data folder.');
@@ -52,20 +55,34 @@ function labelWords(lang: CaselessLang): Map<string, boolean> {
   return new Map([...votes].filter(([, sum]) => sum !== 0).map(([word, sum]) => [word, sum > 0]));
 }
 
+/** The frequency list gives many more: long words that sound just like a name, and dictionary words that do not. */
+async function labelFrequentWords(lang: CaselessLang): Promise<[string, boolean][]> {
+  const { analyser } = await readPassage({ title: '', paragraphs: [] }, lang);
+  const words =
+    readLanguageAsset(`${lang}-frequency.tsv`)
+      .toString()
+      .match(/^[\p{Lo}\p{M}]{3,}(?=\t)/gmu) ?? [];
+  return words.flatMap((word, at): [string, boolean][] => {
+    const [token] = analyser.analyse(word).tokens;
+    const isOrdinary = token !== undefined && token.pos !== 'PROPN' && analyser.knows(word, token);
+    const { name, loanword } = nearestWords(word, lang);
+    const isLong = consonantsOf(word).length >= (isOrdinary ? 4 : 3);
+    if (isLong && name < loanword && name <= (isOrdinary ? SURELY_SAME_WORD / 2 : SURELY_SAME_WORD))
+      return [[word, true]];
+    return isOrdinary && at % ORDINARY_ONE_IN[lang] === 0 && (name > SAME_WORD || !isLong) ? [[word, false]] : [];
+  });
+}
+
+/** The sound of a word gave the list's labels, so there it must not count as evidence. */
+const withoutSound = (features: string[]) => features.filter((feature) => !/^(?:name|nearer) /.test(feature));
+
 for (const lang of ['hi', 'ar'] as const) {
-  const examples = [...labelWords(lang)].map(([word, isName]) => ({ features: spellingFeatures(word, lang), isName }));
-  const weights = new Map<string, number>();
-  for (let epoch = 0; epoch < EPOCHS; epoch++) {
-    for (const { features, isName } of examples) {
-      const odds = features.reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
-      const step = (RATE / Math.sqrt(epoch + 1)) * (Number(isName) - 1 / (1 + Math.exp(-odds)));
-      for (const feature of features) weights.set(feature, (weights.get(feature) ?? 0) * (1 - DECAY * RATE) + step);
-    }
-  }
-  const kept = [...weights].filter(([, weight]) => Math.abs(weight) >= SMALLEST_WEIGHT);
-  console.log(`${lang}: ${examples.filter(({ isName }) => isName).length} names among ${examples.length} words`);
-  writeWordTable(
-    nameWeightsFile(lang),
-    kept.map(([feature, weight]) => [feature, weight.toFixed(2)]),
-  );
+  const examples = [
+    ...(await labelFrequentWords(lang)).map(([word, isPositive]) => ({
+      isPositive,
+      features: withoutSound(spellingFeatures(word, lang)),
+    })),
+    ...[...labelWords(lang)].map(([word, isPositive]) => ({ isPositive, features: spellingFeatures(word, lang) })),
+  ];
+  writeWordTable(nameWeightsFile(lang), fitWeights(examples, DECAY));
 }

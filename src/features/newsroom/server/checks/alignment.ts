@@ -11,6 +11,7 @@ const LENGTH_VARIANCE = 2.5;
 const ANCHOR_WEIGHT = 3;
 /** How much better another order must fit before the given one is called wrong. */
 const SWAP_MARGIN = 4;
+const DISTANT_DOUBT = 3;
 const TOPIC_TAGS = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'NUM'];
 const STEM_LETTERS = 5;
 /** Even the plainest retelling keeps one in this many of its content words from the source. */
@@ -44,9 +45,11 @@ function swappedPair(text: Passage, original: Passage): [number, number] | undef
     .map((part) => outline(part, text.lang))
     .map((ours) => theirs.map((each) => fit(ours, each)));
   const at = (ours: number, its: number) => fits[ours]?.[its] ?? 0;
+  // The more pairs there are, the better one of them fits by chance.
+  const margin = (a: number, b: number) => SWAP_MARGIN + (b - a > 1 ? DISTANT_DOUBT * Math.log(fits.length) : 0);
   return fits
     .flatMap((_, a) => fits.slice(0, a).map((_row, b): [number, number] => [b, a]))
-    .find(([a, b]) => at(a, b) + at(b, a) - at(a, a) - at(b, b) > SWAP_MARGIN);
+    .find(([a, b]) => at(a, b) + at(b, a) - at(a, a) - at(b, b) > margin(a, b));
 }
 
 const topicsOf = ({ words }: Stretch) =>

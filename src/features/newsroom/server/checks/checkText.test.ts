@@ -130,6 +130,8 @@ test.each([
   ['name', 'ar', 'بريستول', 'شيكاغو'],
   ['invented-words', 'es', 'fueron a verla', 'outrageosas venturaban a borrowar'],
   ['invented-words', 'zh', '来参观', '猫雷济桥录卵窗税眠'],
+  ['invented-words', 'zh', '来参观', '来低头几会是此且世项好卡别参观'],
+  ['invented-words', 'ja', '見に来ました', 'しこてとのずいをだりはだ見に来ました'],
   ['invented-words', 'ja', '見に来ました', 'ぬへもるけさちゆねそまひぞべました'],
 ])('%s in %s: "%s" turned into "%s"', async (kind, lang, good, bad) => {
   const parts = STORY[lang].map((part) => part.replace(good, bad));
@@ -140,6 +142,27 @@ test('paragraphs must be as many as asked for, and in the order of the original'
   const [title, first, second] = STORY.es;
   expect(await kindsOf(checkRendering('es', [title, `${first} ${second}`]))).toEqual(['paragraphs']);
   expect(await kindsOf(checkRendering('es', [title, second, first]))).toContain('paragraphs');
+});
+
+test('a whole paragraph passes without its last full stop', async () =>
+  expect(await checkRendering('de', STORY.de.with(1, STORY.de[1].slice(0, -1)))).toEqual([]));
+
+test('distant paragraphs are not called swapped for their lengths alone', async () => {
+  const sentences = (counts, words) => counts.map((count, at) => `${words.slice(at, at + count).join(' ')}.`);
+  const english =
+    'we go to see how far it is by car or on foot if he can do so in a day as we do not yet own a map of it all'.split(
+      ' ',
+    );
+  const source = { title: 'A walk', paragraphs: sentences([11, 18, 18, 18, 18, 23], english), lang: 'en' } as const;
+  const text = { title: 'A walk', paragraphs: sentences([23, 18, 18, 18, 18, 11], english) };
+  const input = {
+    source: { ...source, openLicence: true },
+    original: source,
+    text,
+    lang: 'en',
+    paragraphCount: 6,
+  } as const;
+  expect(await kindsOf(checkText(input))).not.toContain('paragraphs');
 });
 
 test('the reason says where the fault is and what to do', async () => {

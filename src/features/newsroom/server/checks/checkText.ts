@@ -29,8 +29,8 @@ export interface TextToCheck {
 /** Enough for a model to see the pattern, without burying the prompt. */
 const MOST_FAULTS_OF_A_KIND = 3;
 
-/** Everything that keeps a version from being published; empty when it may be. */
-export async function checkText({ source, original, text, lang, paragraphCount }: TextToCheck): Promise<Fault[]> {
+/** Every fault, in a list for each check. */
+export async function faultsByCheck({ source, original, text, lang, paragraphCount }: TextToCheck): Promise<Fault[][]> {
   const draft: Draft = {
     text: await readPassage(text, lang),
     source: await readPassage(source, source.lang),
@@ -38,7 +38,7 @@ export async function checkText({ source, original, text, lang, paragraphCount }
   };
   const given = givenNames(draft);
   const language = await checkLanguage(draft);
-  const kinds = [
+  return [
     checkAlignment(draft, paragraphCount),
     language,
     checkScript(draft),
@@ -53,5 +53,8 @@ export async function checkText({ source, original, text, lang, paragraphCount }
     language.length > 0 ? [] : checkInventedWords(draft, given),
     source.openLicence ? [] : checkCopied(draft),
   ];
-  return kinds.flatMap((faults) => faults.slice(0, MOST_FAULTS_OF_A_KIND));
 }
+
+/** What keeps a version from being published; empty when it may be. */
+export const checkText = async (input: TextToCheck): Promise<Fault[]> =>
+  (await faultsByCheck(input)).flatMap((faults) => faults.slice(0, MOST_FAULTS_OF_A_KIND));

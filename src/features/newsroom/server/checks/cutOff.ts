@@ -1,3 +1,4 @@
+import { writesSpaces } from '../../../../shared/model/languages';
 import { quote, type Fault } from './fault';
 import { englishLetters } from './length';
 import type { Draft, Part, Reader } from './passage';
@@ -18,12 +19,14 @@ function endsEarly({ text }: Part, counterpart: Part | undefined): boolean {
   return trailsOff || (!hasFullStop(text) && (!counterpart || hasFullStop(counterpart.text)));
 }
 
-function endsOnWholeWord({ text, words }: Part, { analyser }: Reader): boolean {
+function endsOnWholeWord({ text, words }: Part, { analyser, lang }: Reader): boolean {
   const last = words.at(-1);
   if (!last || DANGLING.test(text) || ELLIPSIS.test(text)) return false;
   return (
     /["”»]$/.test(text) ||
-    (['NOUN', 'ADJ', 'PROPN'].includes(last.pos) && last.surface.length > 3 && analyser.knows(last.surface, last))
+    (['NOUN', 'ADJ', 'PROPN'].includes(last.pos) &&
+      last.surface.length > (writesSpaces(lang) ? 3 : 1) &&
+      analyser.knows(last.surface, last))
   );
 }
 
@@ -35,8 +38,8 @@ export function checkCutOff({ text, original }: Draft): Fault[] {
     if (part.words.length === 0) return fault('is empty. Write it in full.');
     const expected = original && counterpart ? englishLetters(counterpart.text, original.lang) : Number.NaN;
     const letters = englishLetters(part.text, text.lang);
-    // Arabic writers often leave out a paragraph's last full stop.
-    const needsNoStop = text.lang === 'ar' && letters >= expected * WHOLE_SHARE && endsOnWholeWord(part, text);
+    // Writers leave out a paragraph's last full stop, above all in Arabic and after a quotation.
+    const needsNoStop = letters >= expected * WHOLE_SHARE && endsOnWholeWord(part, text);
     if (part === text.headline ? DANGLING.test(part.text) : endsEarly(part, counterpart) && !needsNoStop) {
       return fault(`stops in the middle of ${quote(part.sentences.at(-1)?.text ?? '')}. Finish the sentence.`);
     }

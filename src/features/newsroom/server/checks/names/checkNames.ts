@@ -2,11 +2,14 @@ import { writesSpaces } from '../../../../../shared/model/languages';
 import { loadFrequency } from '../../../../language/server/frequency';
 import { quote, type Fault } from '../fault';
 import { isCapitalised, textOf, type Draft, type Part, type Word } from '../passage';
+import { writesLatin } from '../script';
 import { isAcronym, namesIn } from './findNames';
 import type { GivenNames } from './givenNames';
 import { placesIn } from './places';
 
 const USED_ZIPF = 3.5;
+/** What stands between a name and its Latin original: 美宝莲（Maybelline）. */
+const GLOSS = /^[”»」]? ?[(（](?=[A-Z])/;
 
 /** Short names of countries are other words too: مالي, my money. */
 const isLongAndCaseless = ({ lemma }: Word) => /^[\p{Lo}\p{M}]{6,}$/u.test(lemma);
@@ -45,8 +48,13 @@ function addedNames(part: Part, { text, source, original }: Draft, given: GivenN
     isTranslation &&
     isAcronym(word) &&
     (lostAcronym || word.surface.endsWith('s') || loadFrequency(source.lang)(word.surface) < USED_ZIPF);
+  const isGlossed = ({ end }: Word) => {
+    const opening = GLOSS.exec(part.text.slice(end))?.[0];
+    const gloss = opening && part.words.find(({ start }) => start === end + opening.length);
+    return !writesLatin(text.lang) && gloss && given.holds(gloss);
+  };
   const added = namesIn(part, text, isTranslation).filter(
-    (word) => !placeWords.has(word) && !isCurrency(word) && !isOwnInitials(word) && !isGiven(word),
+    (word) => !placeWords.has(word) && !isCurrency(word) && !isOwnInitials(word) && !isGlossed(word) && !isGiven(word),
   );
   return [...addedPlaces.map(({ words }) => textOf(part, words)), ...added.map(({ surface }) => surface)];
 }

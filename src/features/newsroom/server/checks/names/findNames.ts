@@ -4,9 +4,10 @@ import { loadFrequency } from '../../../../language/server/frequency';
 import { readCalendar } from '../numbers/calendar';
 import { isCapitalised, type Part, type Reader, type Word } from '../passage';
 import { OWN_LETTER, writesLatin } from '../script';
-import { isRunTogether } from '../runTogether';
-import { nameOdds, type CaselessLang } from './nameSpelling';
-import { soundsLikeWellKnownName } from './wellKnownNames';
+import { isCaselessName } from './caselessNames';
+import { isOrdinaryWord } from './ordinaryWord';
+import { consonantsOf } from './sound';
+import { soundsLikeLoanword, soundsLikeWellKnownName } from './soundsLike';
 
 /** The characters that Chinese keeps for the sounds of foreign names. */
 export const SOUND_CHARACTER_RUN =
@@ -14,14 +15,17 @@ export const SOUND_CHARACTER_RUN =
 /** Names made of ordinary words end in the kind of thing that they name: a party, a sea, a ministry. */
 const DESCRIPTIVE_NAME =
   /[党省会院宮宫洋島岛海山州市城湖湾谷連所局部署庁厅军軍队团団社学司行堂馆館楼桥橋港河江区县県郡国界赛杯奖賞节報报教争庭府盟门台网洲方東东西南北人語语镑超米华]$/;
-/** The log odds that a Hindi or Arabic word's spelling must give, by what else speaks for a name. */
-const LEAST_ODDS = { wellKnown: -4, surname: -2.8, listed: -2.2, tagged: -0.8, untagged: 0.5 };
+const SHORTEST_COMPOUND_LETTERS = 11;
+const GERMAN_SUFFIX = /(?:ung|heit|keit|schaft|tion|ität|ismus)(?:en)?$/;
+const GERMAN_NAME_ENDING = /(?:stein|stadt|hausen|bauer|meister|hafen|kirchen|brücken|schmidt|müller)s?$/;
+/** Chinese has one word for what others describe: a region by the compass, a war, a people, a party's leadership. */
+const CHINESE_SHORTHAND = /^[东西南北中拉]+[亚欧美非路]$|^[亚欧][美太]$|[战族裔]$|^中共$|中央$/;
+const TELLING_CONSONANTS = 4;
 const SLAVIC_ENDING = /スキー$/;
-const NATIVE_ENDING = /(?<=.{4})(?:ان|ون|ين|و|ًا|ों|े|ी)$/u;
 const KATAKANA = /^[\p{scx=Katakana}]+$/u;
-const ACRONYM = /^(?:\p{Lu}\.?){2,}s?$/u;
+const ACRONYM = /^(?:\p{Lu}\.?){2,}(?:['’]?s)?$/u;
 const EVERYDAY_ACRONYM =
-  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|СПИД\p{Ll}*|PDG|Prof|Dra?|Mr?s?|Sra?|Mme|Sens?|Rep|Gov|St|M\.|[AP]\.?M\.?)$/u;
+  /^(?:TV|CEO|AI|IA|KI|ИИ|DNA|ADN|ДНК|PIB|BIP|ВВП|GDP|ONG|NGO|SNS|PC|OK|CO|USD|EUR|GBP|СМИ|ДТП|СПИД\p{Ll}*|PDG|Prof|Dra?|Mr?s?|Sra?|Mme|Sens?|Rep|Gov|St|BC|AD|Chr\.?|M\.|[AP]\.?M\.?)$/u;
 /** A name is about as frequent abroad as at home; an ordinary word is at least thirty times rarer there. */
 const NAME_ZIPF_GAP = 1.5;
 const EVERYDAY_NAME_ZIPF_GAP = 0.9;
@@ -55,16 +59,28 @@ function zipfGap(spelling: string, lang: Lang): number {
   return loadFrequency(lang)(spelling) - Math.min(...abroad);
 }
 
-function isOrdinaryWord(spelling: string, { lang, analyser }: Reader): boolean {
-  const plain = lang === 'de' ? spelling : spelling.toLowerCase();
-  const [token] = analyser.analyse(plain).tokens;
-  return !token || (token.pos !== 'PROPN' && analyser.knows(plain, token));
+/** No word list has every compound or derived noun, but they end in a common noun or a noun's suffix. */
+function isGermanNoun(spelling: string, reader: Reader): boolean {
+  if (spelling.length < SHORTEST_COMPOUND_LETTERS) return false;
+  const heads = [...spelling].map((_, at) => spelling.slice(at)).slice(4, -4);
+  const isNoun = (head: string) =>
+    loadFrequency('de')(head) >= EXONYM_ZIPF &&
+    zipfGap(head, 'de') >= NAME_ZIPF_GAP &&
+    isOrdinaryWord(
+      head.replace(/./, (first) => first.toUpperCase()),
+      reader,
+    );
+  return GERMAN_SUFFIX.test(spelling) || (!GERMAN_NAME_ENDING.test(spelling) && heads.some(isNoun));
 }
 
 function isCapitalisedName(word: Word, reader: Reader, isTranslation: boolean): boolean {
   const { lang, analyser } = reader;
   const spelling = word.surface.replace(/['’]s$/, '');
   const isKnown = analyser.knows(word.surface, word);
+  if (lang === 'ru' && !word.opens && soundsLikeWellKnownName(word.lemma, lang)) return true;
+  // Interjections: Äh, Mmm.
+  if (word.opens && !isAcronym(word) && /^\p{L}[hm]+$/u.test(spelling)) return false;
+  if (lang === 'de' && isGermanNoun(spelling, reader)) return false;
   if (word.pos !== 'PROPN' && (word.opens || lang === 'de' || (isKnown && !isAcronym(word)))) return false;
   if (!isKnown || isAcronym(word)) return true;
   const isOrdinary = isOrdinaryWord(spelling, reader);
@@ -87,26 +103,10 @@ function isLoanwords(katakana: string): boolean {
   );
 }
 
-function isCaselessName(word: Word, { words }: Part, reader: Reader & { lang: CaselessLang }): boolean {
-  const { surface, pos } = word;
-  const { lang, analyser } = reader;
-  if (pos === 'VERB' || isRunTogether(surface, lang)) return false;
-  const odds = nameOdds(surface, lang);
-  if (odds > LEAST_ODDS.wellKnown && soundsLikeWellKnownName(surface, lang)) return true;
-  if (pos !== 'PROPN') return odds > LEAST_ODDS.untagged;
-  if (analyser.knows(surface, word) && !isOrdinaryWord(surface, reader)) return odds > LEAST_ODDS.listed;
-  // The word list lacks some duals and plurals of words that it has.
-  const stem = surface.replace(NATIVE_ENDING, '');
-  if (stem !== surface && isOrdinaryWord(stem, reader)) return false;
-  const previous = words[words.indexOf(word) - 1];
-  const isSurname = previous?.end === word.start - 1 && nameOdds(previous.surface, lang) > LEAST_ODDS.surname;
-  return odds > (isSurname && loadFrequency(lang)(surface) > 0 ? LEAST_ODDS.surname : LEAST_ODDS.tagged);
-}
-
 function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean): boolean {
   const { lang, analyser } = reader;
   const { surface, pos } = word;
-  if (surface.length < 2 || /\p{N}|^[IVXL]+e?$/u.test(surface)) return false;
+  if (surface.length < 2 || /\p{N}|^[IVXL]+(?:e|ème)?$/u.test(surface)) return false;
   if (EVERYDAY_ACRONYM.test(surface) || (lang === 'ja' && /^\p{sc=Hiragana}+$/u.test(surface))) return false;
   if (!OWN_LETTER[lang].test(surface)) return isCapitalised(word);
   const isTitleCase =
@@ -118,7 +118,15 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
   if (/\p{Ll}/u.test(surface)) return false;
   const isKnown = analyser.knows(surface, word);
   if (lang === 'hi' || lang === 'ar') return isCaselessName(word, part, { lang, analyser });
-  if (KATAKANA.test(surface)) return isKnown ? pos === 'PROPN' : !isLoanwords(surface);
+  const isSpelledBySound = KATAKANA.test(surface) || (lang === 'zh' && spellsSounds(word));
+  if (isSpelledBySound && consonantsOf(surface).length >= TELLING_CONSONANTS && soundsLikeWellKnownName(surface, lang))
+    return true;
+  // The dictionary lists many a short everyday loanword as a name too: リスト, タッチ.
+  if (KATAKANA.test(surface) && surface.length <= 3 && loadFrequency(lang)(surface) >= LOANWORD_ZIPF)
+    return pos === 'PROPN' && soundsLikeWellKnownName(surface, lang);
+  if (lang === 'zh' && isTranslation && CHINESE_SHORTHAND.test(surface)) return false;
+  if (KATAKANA.test(surface))
+    return (isKnown ? pos === 'PROPN' : !isLoanwords(surface)) && !soundsLikeLoanword(surface, lang);
   const isBesideDot = /[·•・]/.test(part.text.slice(Math.max(0, word.start - 1), word.end + 1));
   if (lang === 'zh' && spellsSounds(word)) return pos === 'PROPN' || !isKnown || isBesideDot;
   return pos === 'PROPN' && (isKnown || surface.length <= 3) && !(isTranslation && DESCRIPTIVE_NAME.test(surface));

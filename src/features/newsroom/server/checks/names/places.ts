@@ -7,12 +7,13 @@ const LONGEST_NAME_WORDS = 4;
 const SHORTEST_STEM = 4;
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const CONTINENTS = ['002', '142', '009', '419'];
-const REGIONS = [...LETTERS.flatMap((first) => LETTERS.map((second) => first + second)), ...CONTINENTS].filter(
+export const REGIONS = [...LETTERS.flatMap((first) => LETTERS.map((second) => first + second)), ...CONTINENTS].filter(
   (code) => new Intl.Locale('und', { region: code }).region === code && !/^(?:ZZ|X.|QO|EZ|MF|SX)$/.test(code),
 );
 
 /** "US" is not "us", nor "WHO" "who". */
-const keyOf = (name: string) => (/^[\p{Lu}. ]+$/u.test(name) ? name : foldWord(name)).replace(/[^\p{L}\p{M}]/gu, '');
+const keyOf = (name: string) =>
+  (/^[\p{Lu}. ]+(?:['’]s)?$/u.test(name) ? name : foldWord(name)).replace(/['’]s$|[^\p{L}\p{M}]/gu, '');
 
 function indexPlaces(lang: Lang) {
   const names = new Map<string, string>();

@@ -8,13 +8,13 @@ type Respelling = [RegExp, string];
 // prettier-ignore
 const BY_SCRIPT: [RegExp, Respelling[]][] = [
   [/\p{sc=Latin}/u, [
-    [/ph/g, 'f'], [/(?<=[aeiou])gh/g, ''], [/([tgkwr])h/g, '$1'], [/x/g, 'ks'], [/t?s?ch(?=[lr])|c?qu?|ck/g, 'k'], [/sc?h/g, 'X'], [/t?ch/g, 'Q'],
+    [/ph/g, 'f'], [/(?<=[aeiou])gh/g, ''], [/([tgkwr])h/g, '$1'], [/^q(?=i)/, 'Q'], [/^x/, 'X'], [/zh/g, 'j'], [/^kn/, 'n'], [/^wr/, 'r'], [/^mc/, 'mak'], [/x/g, 'ks'], [/t?s?ch(?=[lr])|c?qu?|ck/g, 'k'], [/sc?h/g, 'X'], [/t?ch/g, 'Q'],
     [/c(?=[eiy])|t?z|ts/g, 's'], [/c/g, 'k'], [/d?g(?=[eiy])/g, 'Q'], [/t(?=i[ao])/g, 'X'], [/y/g, 'i'], [/(?<=[aeiou])r(?![aeiour])/g, 'Y'], [/ng(?![aeiou])/g, 'n'],
   ]],
   [/\p{sc=Han}/u, [[/ng/g, 'n'], [/ch|q/g, 'C'], [/zh/g, 'j'], [/sh|x/g, 'X'], [/[cz]/g, 's'], [/y/g, 'i']]],
   [/[\p{sc=Katakana}\p{sc=Hiragana}]/u, [[/sh(?:iy)?/g, 'X'], [/ch(?:iy)?/g, 'C'], [/jiy/g, 'j'], [/ts|z/g, 's'], [/i?y/g, 'i']]],
-  [/\p{sc=Devanagari}/u, [[/ph/g, 'f'], [/([kgdbtjc])h/g, '$1'], [/y/g, 'i'], [/z/g, 's']]],
-  [/./u, [[/sh(?:ch)?/g, 'X'], [/t?ch/g, 'C'], [/d?zh/g, 'j'], [/kh/g, 'h'], [/([tdg])h/g, '$1'], [/t[sz]|z/g, 's'], [/q/g, 'k'], [/y/g, 'i']]],
+  [/\p{sc=Devanagari}/u, [[/ph/g, 'f'], [/([kgdbtjc])h/g, '$1'], [/y/g, 'i'], [/ts|z/g, 's']]],
+  [/./u, [[/chzh|dz/g, 'j'], [/sh(?:ch)?/g, 'X'], [/t?ch/g, 'C'], [/d?zh/g, 'j'], [/kh/g, 'h'], [/([tdg])h/g, '$1'], [/t[sz]|z/g, 's'], [/q/g, 'k'], [/y/g, 'i']]],
 ];
 
 function respell(word: string): string {
@@ -26,7 +26,7 @@ function respell(word: string): string {
   return sound.toLowerCase().replace(/(.)\1+/g, '$1');
 }
 
-const sounds = new LRUCache<string, string>({ max: 20_000, memoMethod: respell });
+const sounds = new LRUCache<string, string>({ max: 50_000, memoMethod: respell });
 
 /** Roughly how a word sounds, in a few Latin letters, whatever its script. */
 export const soundOf = (word: string): string => sounds.get(word) ?? sounds.memo(word);
@@ -47,11 +47,11 @@ const SAME = 'qk qg qj qc qx ry';
 const ALIKE = 'bp dt gk mn fv vw bv sx jx jc cx cs gj st fp wu wo ij hj hk gh';
 /** What a script cannot tell apart, or writes with another sound. */
 const MERGED: Partial<Record<Lang, { same: string; alike: string }>> = {
-  zh: { same: 'lr vw fv sx mn jg jk ck dt', alike: 'ly fh hx tc tx js dj ks qs qh hw rj rx' },
+  zh: { same: 'lr vw fv sx mn jg jk ck dt', alike: 'ly fh hx tc tx js dj ks qs qh hw rj rx mw bm' },
   ja: { same: 'lr bv wu ly sx', alike: 'fh tc tx dj js ds vw' },
-  ar: { same: 'bp fv wu wo gj cx ij', alike: 'kj ds' },
+  ar: { same: 'bp fv wu wo gj cx ij', alike: 'kj ds fw' },
   hi: { same: 'vw mn', alike: 'js ni' },
-  ru: { same: 'vw wu', alike: 'hx' },
+  ru: { same: 'vw wu', alike: 'hx qs' },
 };
 
 const codeOf = (letter: string) => letter.charCodeAt(0) - 97;
@@ -75,12 +75,15 @@ function changeCosts(langs: readonly Lang[]): Float32Array {
   return costs;
 }
 
+const costTables = new Map<string, Float32Array>();
+
 /**
  * Compares sounds between two languages: 0 is the same, about 1 is unrelated. Scripts drop and add vowels freely, so
  * vowels count little.
  */
 export function soundRuler(from: Lang, to: Lang): (a: string, b: string) => number {
-  const costs = changeCosts(from === to ? [] : [from, to]);
+  const costs = costTables.get(from + to) ?? changeCosts(from === to ? [] : [from, to]);
+  costTables.set(from + to, costs);
   return (a, b) => {
     const row = [0];
     for (let at = 0; at < b.length; at++) row.push((row[at] ?? 0) + (GAPS[b.charCodeAt(at) - 97] ?? 1));

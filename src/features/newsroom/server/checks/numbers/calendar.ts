@@ -12,7 +12,7 @@ export interface CalendarName {
 
 const OTHER_LOCALES: Partial<Record<Lang, string[]>> = { ar: ['ar-SY'], de: ['de-AT'] };
 const AMBIGUOUS =
-  /^(?:may|march|august|mars|marco|mayo|julio|domingo|сред|ма[йяе]$|март[аы]?$|[وبل]?(?:اب$|الاحد|الاثنين|مارس))/;
+  /^(?:may|march|august|mars|marco|mayo|julio|domingo|сред|август$|ма[йяе]$|март[аы]?$|[وبل]?(?:اب$|الاحد|الاثنين|مارس))/;
 /** A year that starts on a Monday. */
 const YEAR = 2024;
 
@@ -37,7 +37,7 @@ function patternOf(word: string, unit: CalendarName['unit'], lang: Lang): string
   const forms: Partial<Record<Lang, string>> = {
     en: `${word.replace(/^sep$/, 'sept?')}s?`,
     de: `${word}(?:s|abend|morgen|nacht|(?:vor|nach)?mittag)?`,
-    pt: word.replace('-feira', 's?(?:-feiras?)?'),
+    pt: unit === 'weekday' ? word.replace(/(?:-feira)?$/, 's?(?:-feiras?)?') : word,
     ru: `${word.replace(/[ьйае]$/, '')}(?:[ьйаяеуюыи]|[оеа]м|ой|(?:ь|й|ов)ск\\p{L}+)?`,
     zh: word.replace('星期', '(?:星期|周|礼拜)').replace('日', '[日天]'),
     ja: word.replace(/日$/, ''),

@@ -23,6 +23,7 @@ const HAN_NUMBER = new RegExp(
 const HAN_COUNTER =
   /^[多余]?(?:[人名个位岁歳次回件家座只辆台条所场倍项頭匹本枚つ]|年(?!前后)|天|[かヶカ][月国]|小时|時間|分钟|公里|米|美元|元|円|ドル|キロ)/;
 const SUFFIX_SCALES: Record<string, number> = { k: 1e3, m: 1e6, b: 1e9 };
+const PER_CENT = /(?:por ci?ento|pour[ -]cent|بالم[اأ]?ئة|في الم[اأ]?ئة)$/i;
 const ROMAN: Record<string, number> = { I: 1, V: 5, X: 10, L: 50 };
 
 /** Other scripts' digits and separators as ASCII, each in its place. */
@@ -86,14 +87,16 @@ interface Term extends NumberWord {
 }
 
 function readTerms(text: string, lang: Lang): Term[] {
-  const pieces = new RegExp(String.raw`${DIGITS}|quatre-vingts?|[\p{L}\p{M}]+`, 'giu');
+  const pieces = new RegExp(String.raw`${DIGITS}|quatre-vingts?|(?:(?!ـ)[\p{L}\p{M}])+`, 'giu');
   return [...text.matchAll(pieces)].flatMap(({ 0: piece, index: start }): Term[] => {
     const span = { start, end: start + piece.length };
     if (/^\d/.test(piece)) {
       const readings = digitReadings(piece);
       return [{ ...span, value: readings[0]?.[0] ?? 0, role: 'cardinal', readings }];
     }
-    if (/^[IVXL]{2,}e?$/.test(piece)) return [{ ...span, value: romanValue(piece.replace('e', '')), role: 'hint' }];
+    const roman = /^([IVXL]{2,})(?:e|ème)?$/.exec(piece)?.[1];
+    if (roman) return [{ ...span, value: romanValue(roman), role: 'hint' }];
+    if (PER_CENT.test(text.slice(Math.max(0, start - 6), span.end))) return [];
     const word = numberWord(piece, lang);
     return word ? [{ ...span, ...word }] : [];
   });
@@ -154,12 +157,16 @@ export function readNumbers(written: string, lang: Lang): Mention[] {
     return [...text.matchAll(HAN_NUMBER)].map(({ 0: found, index }) => readHan(found, index, text));
   }
   const groups: Term[][] = [];
-  for (const term of readTerms(text, lang)) {
+  const terms = readTerms(text, lang);
+  for (const [at, term] of terms.entries()) {
     const previous = groups.at(-1)?.at(-1);
     // A figure ends with its scale: "1.7 million four-year-olds".
     const followsFigure = groups.at(-1)?.[0]?.readings && !term.readings && term.role !== 'scale';
-    if (previous && !followsFigure && continues(previous, term, text, lang)) groups.at(-1)?.push(term);
+    // "Three million and five million" is two numbers.
+    const next = terms[at + 1];
+    const repeatsScale = previous?.role === 'scale' && next?.role === 'scale' && next.value === previous.value;
+    if (previous && !followsFigure && !repeatsScale && continues(previous, term, text, lang)) groups.at(-1)?.push(term);
     else groups.push([term]);
   }
-  return groups.map((terms) => readGroup(terms, text));
+  return groups.map((group) => readGroup(group, text));
 }
