@@ -39,7 +39,8 @@ export function checkCutOff({ text, original }: Draft): Fault[] {
     const expected = original && counterpart ? englishLetters(counterpart.text, original.lang) : Number.NaN;
     const letters = englishLetters(part.text, text.lang);
     // Writers leave out a paragraph's last full stop, above all in Arabic and after a quotation.
-    const needsNoStop = letters >= expected * WHOLE_SHARE && endsOnWholeWord(part, text);
+    // A Japanese sentence ends in its verb, so there a last noun means a cut.
+    const needsNoStop = text.lang !== 'ja' && letters >= expected * WHOLE_SHARE && endsOnWholeWord(part, text);
     if (part === text.headline ? DANGLING.test(part.text) : endsEarly(part, counterpart) && !needsNoStop) {
       return fault(`stops in the middle of ${quote(part.sentences.at(-1)?.text ?? '')}. Finish the sentence.`);
     }

@@ -121,9 +121,6 @@ function isName(word: Word, part: Part, reader: Reader, isTranslation: boolean):
   const isSpelledBySound = KATAKANA.test(surface) || (lang === 'zh' && spellsSounds(word));
   if (isSpelledBySound && consonantsOf(surface).length >= TELLING_CONSONANTS && soundsLikeWellKnownName(surface, lang))
     return true;
-  // The dictionary lists many a short everyday loanword as a name too: リスト, タッチ.
-  if (KATAKANA.test(surface) && surface.length <= 3 && loadFrequency(lang)(surface) >= LOANWORD_ZIPF)
-    return pos === 'PROPN' && soundsLikeWellKnownName(surface, lang);
   if (lang === 'zh' && isTranslation && CHINESE_SHORTHAND.test(surface)) return false;
   if (KATAKANA.test(surface))
     return (isKnown ? pos === 'PROPN' : !isLoanwords(surface)) && !soundsLikeLoanword(surface, lang);
