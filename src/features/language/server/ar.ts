@@ -33,21 +33,22 @@ function accepts({ pos, inflection }: Parse, particle: string, pronoun: string):
 /** Every way to read the word as conjunction, preposition or future marker, stem and pronoun. */
 function segment(key: string, stemParses: Lexicon): Parse[] {
   const parses: Parse[] = [];
+  const pronouns = PRONOUNS.filter((pronoun) => key.endsWith(pronoun));
   for (const conjunction of CONJUNCTIONS) {
+    if (!key.startsWith(conjunction)) continue;
     for (const particle of PARTICLES) {
-      if (!key.startsWith(conjunction + particle)) continue;
+      if (!key.startsWith(particle, conjunction.length)) continue;
       const rest = key.slice(conjunction.length + particle.length);
-      for (const pronoun of PRONOUNS) {
-        if (!rest.endsWith(pronoun)) continue;
+      for (const pronoun of pronouns) {
+        if (pronoun.length > rest.length) continue;
         const stem = rest.slice(0, rest.length - pronoun.length);
-        const clitics = [conjunction, particle, pronoun];
         if (stem.length < 2 && stem !== key) continue;
         const spellings = pronoun ? freeSpellings(stem) : [stem];
         // After "ل" the article loses its alif, and before another lam all of itself: "للحزب", "للغة".
         if (particle === 'ل' && stem.startsWith('ل') && !pronoun) spellings.push(`ا${stem}`, `ال${stem}`);
         for (const parse of spellings.flatMap(stemParses)) {
           if (!accepts(parse, particle, pronoun)) continue;
-          const rarity = clitics.reduce((sum, clitic) => sum + rarityOf(clitic), parse.rarity);
+          const rarity = parse.rarity + rarityOf(conjunction) + rarityOf(particle) + rarityOf(pronoun);
           parses.push(
             stem === key ? parse : derive(parse, conjunction + particle + (pronoun && `-${pronoun[0]}`), { rarity }),
           );

@@ -2,6 +2,7 @@ import type { Lang } from '../../../shared/model/languages';
 import type { Span, Token } from '../../../shared/model/tokens';
 import type { Analyser, ParagraphAnalysis } from './analyser';
 import { cleanText } from './cleanText';
+import { loadFrequency } from './frequency';
 import type { Language } from './language';
 import { difficultyOf } from './levelMeter';
 import { scanWords } from './scanWords';
@@ -23,6 +24,8 @@ function* pieces(text: string, [start, end]: Span): Generator<Span> {
 
 export function createAnalyser(lang: Lang, language: Language): Analyser {
   const splitSentences = sentenceSplitter(lang);
+  // The meter's table is loaded with the rest, so that the first text does not wait for it.
+  loadFrequency(lang);
 
   function analyse(paragraph: string): ParagraphAnalysis {
     const { text, sourceSpan } = cleanText(paragraph);
@@ -32,8 +35,11 @@ export function createAnalyser(lang: Lang, language: Language): Analyser {
       const piece = text.slice(from, to);
       const firstIndex = tokens.length;
       for (const token of language.tokenize(piece, scanWords(piece))) {
-        const [start, end] = sourceSpan(from + token.start, from + token.end);
-        tokens.push({ ...token, start, end, ...(token.head !== undefined && { head: firstIndex + token.head }) });
+        const span = sourceSpan(from + token.start, from + token.end);
+        token.start = span[0];
+        token.end = span[1];
+        if (token.head !== undefined) token.head += firstIndex;
+        tokens.push(token);
       }
     }
     return { tokens, sentences: sentences.map(([start, end]) => sourceSpan(start, end)) };

@@ -12,7 +12,7 @@ export interface Word {
  * characters, plain apostrophes and hyphens, addresses blanked out, and at most a few hundred characters at once.
  */
 export interface Language {
-  /** Tokens in order, which may split or join `words`. Offsets and `head` count from the start of this sentence. */
+  /** New tokens, in order, which may split or join `words`. Offsets and `head` count from the start of this sentence. */
   tokenize(sentence: string, words: readonly Word[]): Token[];
   /** Whether the language has this word. True for nearly all real words, inflected or compound. */
   knows(surface: string, token: Token): boolean;

@@ -1,8 +1,8 @@
 const MOST_WORDS = 50_000;
 
 /** Most words of a text have been met before. Starting afresh when full costs less than tracking which are oldest. */
-export function remembered<T>(lookUp: (word: string) => T): (word: string) => T {
-  const known = new Map<string, T>();
+export function remembered<T, Key = string>(lookUp: (word: Key) => T): (word: Key) => T {
+  const known = new Map<Key, T>();
   return (word) => {
     const found = known.get(word);
     if (found !== undefined || known.has(word)) return found as T;

@@ -24,8 +24,10 @@ const WORD = new RegExp(
  */
 export function scanWords(text: string): Word[] {
   const words: Word[] = [];
-  for (const { 0: word, index: start } of text.matchAll(WORD)) {
-    if (word.length <= LONGEST_WORD) words.push({ start, end: start + word.length, text: word });
+  // `matchAll` would copy the long pattern for every sentence.
+  WORD.lastIndex = 0;
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    if (match[0].length <= LONGEST_WORD) words.push({ start: match.index, end: WORD.lastIndex, text: match[0] });
   }
   return words;
 }

@@ -1,6 +1,7 @@
-import type { Pos, Token } from '../../../../shared/model/tokens';
+import { PARTS_OF_SPEECH, type Pos, type Token } from '../../../../shared/model/tokens';
 import { loadFrequency } from '../frequency';
 import type { Language, Word } from '../language';
+import { remembered } from '../remembered';
 import { wordSet } from '../wordSet';
 import { CLITIC, guessLemma, loadLexicon, OPEN_CLASSES } from './lexicon';
 import { createTagger } from './partsOfSpeech';
@@ -68,6 +69,8 @@ export function loadLanguage(): Language {
     return isListed(lower) && !/s$|ed$|ing$/.test(lower) ? lower : guessLemma(lower, pos, frequency);
   }
 
+  const lemmaFinders = new Map(PARTS_OF_SPEECH.map((pos) => [pos, remembered((text) => lemmaOf(text, pos))]));
+
   function knowsWord(written: string): boolean {
     const lower = written.toLowerCase();
     if (/\d/.test(written) || isListed(lower) || isListed(written) || isListed(lower.replace(DERIVED, ''))) return true;
@@ -82,7 +85,7 @@ export function loadLanguage(): Language {
       const tags = tag(sentence, words);
       const tokens = words.map(({ start, end, text }, at): Token => {
         const pos = tags[at] ?? 'X';
-        return { start, end, lemma: lemmaOf(text, pos), pos };
+        return { start, end, lemma: lemmaFinders.get(pos)?.(text) ?? text, pos };
       });
       linkPhrasalVerbs(sentence, tokens, lexicon.isHeadword);
       return tokens;

@@ -38,6 +38,8 @@ const INFLECTIONS: Partial<Record<Pos, Inflection[]>> = {
   ADJ: stemsBefore('e(?:r|st)'),
   ADV: stemsBefore('e(?:r|st)'),
 };
+/** How all of the inflections end. */
+const MAY_BE_INFLECTED = /(?:s|en|ed|ing|er|est)$/;
 
 // Words that look inflected, but that a learner looks up as they stand.
 const OWN_LEMMAS = wordSet(`news data media politics economics physics mathematics ethics athletics electronics genetics
@@ -52,23 +54,25 @@ const wouldDouble = (stem: string): boolean => /^[^aeiou]*[aeiou][^aeiouwxy]$/.t
 
 export function loadLexicon(): Lexicon {
   const table = loadWordTable('en-words.tsv');
-  const rowsOf = remembered(table.get);
-  const rows = (word: string, pos: Pos): string[][] => rowsOf(word).filter(([rowPos]) => rowPos === pos);
+  const rowsOf = remembered((word) =>
+    table.get(word).map(([pos, uses, lemma]) => ({ pos, lemma: lemma || word, uses: Number(uses) })),
+  );
 
   function find(form: string, pos: Pos): Entry | undefined {
-    const listed = rows(form, pos).map(([, uses, lemma]) => ({ lemma: lemma || form, uses: Number(uses) }));
-    const itself = listed.find(({ lemma }) => lemma === form);
-    const irregular = listed.find(({ lemma }) => lemma !== form);
+    const listed = rowsOf(form);
+    const itself = listed.find((row) => row.pos === pos && row.lemma === form);
+    const irregular = listed.find((row) => row.pos === pos && row.lemma !== form);
     if (OWN_LEMMAS.has(form) && pos !== 'VERB')
       return itself ?? (pos === 'NOUN' && irregular ? { ...irregular, lemma: form } : undefined);
     if (irregular) return itself && itself.uses > irregular.uses && !MOSTLY_PAST.has(form) ? itself : irregular;
 
     let best: Entry | undefined;
-    for (const [ending, replacement] of INFLECTIONS[pos] ?? []) {
+    for (const [ending, replacement] of MAY_BE_INFLECTED.test(form) ? (INFLECTIONS[pos] ?? []) : []) {
+      if (!ending.test(form)) continue;
       const lemma = form.replace(ending, replacement);
       if (lemma === form || lemma.length < 2 || (replacement === '' && wouldDouble(lemma))) continue;
-      const row = rows(lemma, pos).find(([, , irregularOf]) => !irregularOf);
-      if (row && (!best || Number(row[1]) > best.uses)) best = { lemma, uses: Number(row[1]) };
+      const stem = rowsOf(lemma).find((row) => row.pos === pos && row.lemma === lemma);
+      if (stem && (!best || stem.uses > best.uses)) best = stem;
     }
     if (!itself || !best) return best ?? itself;
     const looksInflected = pos === 'NOUN' ? !/(?:us|is|as|os)$/.test(form) : pos !== 'VERB';

@@ -6,6 +6,7 @@ import { OPEN_CLASSES, type Lexicon } from './lexicon';
 import { placesOf } from './place';
 import { correctedTag } from './tagCorrections';
 
+const POS_BY_NAME = new Map<unknown, Pos>(PARTS_OF_SPEECH.map((pos) => [pos, pos]));
 const FREQUENT_USES = 40;
 const FUNCTION_WORD = /^(?:the|an?|and|of|to|for|from|with|into|at|as|its|his|her|their|this|that|against|amid)$/;
 
@@ -27,7 +28,7 @@ export function createTagger(lexicon: Lexicon): Tagger {
         const at = sentence.indexOf(text, end);
         if (at >= 0) end = at + text.length;
       }
-      return PARTS_OF_SPEECH.find((pos) => pos === tags[piece]) ?? 'X';
+      return POS_BY_NAME.get(tags[piece]) ?? 'X';
     });
   }
 
@@ -38,9 +39,9 @@ export function createTagger(lexicon: Lexicon): Tagger {
       const uses = Math.max(...OPEN_CLASSES.map((pos) => lexicon.find(lower, pos)?.uses ?? -1));
       return uses > (lexicon.isHeadword(text) ? FREQUENT_USES : 0) || FUNCTION_WORD.test(lower);
     };
+    if (sentence.endsWith('.')) return [sentence, words];
     const long = words.filter(({ text }) => /^\p{L}{4}/u.test(text));
-    if (long.length < 3 || long.some(({ text }) => /^\p{Ll}/u.test(text)) || sentence.endsWith('.'))
-      return [sentence, words];
+    if (long.length < 3 || long.some(({ text }) => /^\p{Ll}/u.test(text))) return [sentence, words];
     const lowered = words.map((word, at) =>
       at > 0 && /^[A-Z][a-z'-]*$/.test(word.text) && isOrdinary(word.text)
         ? { ...word, text: word.text.toLowerCase() }

@@ -34,10 +34,10 @@ export function linkPhrasalVerbs(sentence: string, tokens: Token[], isListed: (v
 
   function belongs(verb: string, verbAt: number, at: number): boolean {
     const particle = text(at);
-    const next = text(at + 1);
     const phrase = `${verb} ${particle}`;
     const isIdiom = WITH_OBJECT.has(phrase);
-    if (gapAfter(at) === '-' || !(isIdiom || (PARTICLES.has(particle) && isListed(phrase)))) return false;
+    if (!(isIdiom || (PARTICLES.has(particle) && isListed(phrase))) || gapAfter(at) === '-') return false;
+    const next = text(at + 1);
     if (verb === 'be' || (particle === 'out' && next === 'of' && verb !== 'run')) return false;
     if (particle === 'up' && next === 'to' && tokens[at + 2]?.pos === 'NUM') return false;
     // "Walked away" and "sent it back to Rome" are plain movement.

@@ -26,8 +26,9 @@ const textOf = (parts: readonly Morpheme[]): string => parts.map(({ text }) => t
 /** 不 + 参加, 研究 + 者, 二 + 人. Two whole nouns join only where the pair is an everyday word. */
 function compoundNoun(compounds: WordTable, ahead: readonly Morpheme[]): Unit | undefined {
   let found: Unit | undefined;
-  for (const [at, part] of ahead.slice(0, LONGEST_COMPOUND).entries()) {
-    if (!NOUN_PART.test(part.tag) || (at > 0 && part.start !== ahead[at - 1]?.end)) break;
+  for (let at = 0; at < LONGEST_COMPOUND; at++) {
+    const part = ahead[at];
+    if (!part || !NOUN_PART.test(part.tag) || (at > 0 && part.start !== ahead[at - 1]?.end)) break;
     if (at === 0) continue;
     // A verb's stem is part of a noun (止まり木, 聞き込み) only where it is not inflected.
     const next = ahead[at + 1];
@@ -74,8 +75,8 @@ function adverb(compounds: WordTable, ahead: readonly Morpheme[]): Unit | undefi
 }
 
 /** 駆け + 上がる, where the dictionary has the pair, and 美し + さ. */
-function derivedWord(compounds: WordTable, [first, second]: readonly Morpheme[]): Unit | undefined {
-  if (!first || !second) return undefined;
+function derivedWord(compounds: WordTable, first?: Morpheme, second?: Morpheme): Unit | undefined {
+  if (!first || !second || !/^(?:動詞|形容詞)/.test(first.tag)) return undefined;
   const word = { length: 2, lemma: first.text + second.lemma, reading: `${first.reading}${second.reading}` };
   if (first.tag.startsWith('形容詞') && second.text === 'さ' && AFFIX.test(second.tag)) return { ...word, pos: 'NOUN' };
   if (!/^動詞,自立.*連用形/.test(first.tag) || !second.tag.startsWith('動詞')) return undefined;
@@ -85,7 +86,7 @@ function derivedWord(compounds: WordTable, [first, second]: readonly Morpheme[])
 }
 
 /** 終わり in 終わりを迎える is the noun. */
-function verbalNoun(compounds: WordTable, [first, second]: readonly Morpheme[]): Unit | undefined {
+function verbalNoun(compounds: WordTable, first?: Morpheme, second?: Morpheme): Unit | undefined {
   if (
     !first ||
     !/^動詞,自立.*連用形/.test(first.tag) ||
@@ -105,7 +106,7 @@ export function compoundAt(compounds: WordTable, morphemes: readonly Morpheme[],
   return (
     compoundNoun(compounds, ahead) ??
     adverb(compounds, ahead) ??
-    derivedWord(compounds, ahead) ??
-    verbalNoun(compounds, ahead)
+    derivedWord(compounds, ahead[0], ahead[1]) ??
+    verbalNoun(compounds, ahead[0], ahead[1])
   );
 }

@@ -25,10 +25,11 @@ export function loadLanguage(): Language {
       lemma: first.lemma,
       pos: posOf(compounds, first, morphemes[at + 1]),
       reading: first.reading,
-      lemmaReading: lemmaReadingOf(first, morphemes[at - 1]),
+      lemmaReading: hasKanji(first.lemma) ? lemmaReadingOf(first, morphemes[at - 1]) : undefined,
     };
     for (;;) {
-      const [last, next] = [morphemes[at + word.length - 1], morphemes[at + word.length]];
+      const last = morphemes[at + word.length - 1];
+      const next = morphemes[at + word.length];
       if (!last || !next) return word;
       if (word.length === 1 && makesVerb(last, next)) {
         word.lemma += 'する';
@@ -42,13 +43,15 @@ export function loadLanguage(): Language {
 
   return {
     tokenize(sentence) {
-      const morphemes = morphemesOf(sentence)
-        .flatMap((morpheme) => splitName(compounds, morpheme))
-        .flatMap((morpheme) => splitLoanwords(compounds, frequency, morpheme))
-        .map((morpheme) => readInContext(sentence, morpheme));
+      const morphemes: Morpheme[] = [];
+      for (const whole of morphemesOf(sentence)) {
+        for (const part of splitName(compounds, whole)) {
+          for (const word of splitLoanwords(compounds, frequency, part)) morphemes.push(readInContext(sentence, word));
+        }
+      }
       const tokens: Token[] = [];
-      for (const [at, first] of morphemes.entries()) {
-        if (first.start < (tokens.at(-1)?.end ?? 0) || !WORD_CHARACTER.test(first.text)) continue;
+      morphemes.forEach((first, at) => {
+        if (first.start < (tokens.at(-1)?.end ?? 0) || !WORD_CHARACTER.test(first.text)) return;
         const { length, lemma, pos, reading, lemmaReading } = wordAt(morphemes, at, first);
         const token: Token = { start: first.start, end: morphemes[at + length - 1]?.end ?? first.end, lemma, pos };
         if (reading && hasKanji(lemma)) {
@@ -56,7 +59,7 @@ export function loadLanguage(): Language {
           if (lemmaReading && lemmaReading !== reading) token.lemmaReading = lemmaReading;
         }
         tokens.push(token);
-      }
+      });
       readNumbers(sentence, tokens);
       return tokens;
     },

@@ -1,4 +1,5 @@
 import type { Word } from '../language';
+import { remembered } from '../remembered';
 import { isUnspaced, scanWords, splitUnit } from '../scanWords';
 import { loadWordTable, readLanguageAsset } from '../wordTable';
 import { toHiragana } from './kana';
@@ -18,7 +19,9 @@ interface Node {
   row: number;
   tagId: number;
   cost: number;
-  previous?: Node;
+  previous: Node | undefined;
+  /** The next node that ends at the same place. */
+  rival: Node | undefined;
 }
 
 const [SYMBOL, NOUN, NAME, NUMBER] = [5, 1285, 1288, 1295];
@@ -40,12 +43,10 @@ const EXCESS_COST = 1200;
 const OLDER_KANJI: Record<string, string> = { 𠮟: '叱', 𠮷: '吉', 剝: '剥', 頰: '頬', 塡: '填' };
 const NEWER_KANJI = /[𠮟𠮷剝頰塡]/gu;
 
-const foreignWords = (text: string): Map<number, Word> =>
-  new Map(
-    scanWords(text)
-      .flatMap(splitUnit)
-      .flatMap((word) => (isUnspaced(word.text) ? [] : [[word.start, word]])),
-  );
+function foreignWords(text: string): Map<number, Word> {
+  const words = scanWords(text).filter((word) => !isUnspaced(word.text));
+  return new Map(words.flatMap(splitUnit).map((word) => [word.start, word]));
+}
 
 /**
  * MeCab's method on IPADIC: the cheapest path through all dictionary words in the sentence.
@@ -59,20 +60,28 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
   const tagIds = new Uint16Array(dictionary.size);
   const costs = new Int16Array(dictionary.size);
 
+  const entryAt = remembered((row: number) => {
+    const [, , reading, lemma] = dictionary.fields(row);
+    return { reading, lemma };
+  });
+  const hiraganaOf = remembered(toHiragana);
+
   function cheapestPath(text: string): Node[] {
     const foreign = foreignWords(text);
-    const endingAt: Node[][] = [[{ start: 0, end: 0, row: NO_ROW, tagId: 0, cost: 0 }]];
+    const endingAt = new Array<Node | undefined>(text.length + 2).fill(undefined);
+    endingAt[0] = { start: 0, end: 0, row: NO_ROW, tagId: 0, cost: 0, previous: undefined, rival: undefined };
 
     function offer(start: number, end: number, row: number, tagId: number, ownCost: number): Node {
-      const node: Node = { start, end, row, tagId, cost: Infinity, previous: undefined };
-      for (const previous of endingAt[start] ?? []) {
-        const cost = previous.cost + ownCost + (connections[previous.tagId * tags.length + tagId] ?? 0);
-        if (cost >= node.cost) continue;
-        node.cost = cost;
-        node.previous = previous;
+      let previous: Node | undefined;
+      let least = 0;
+      // Rivals come latest first, so the earliest wins a tie.
+      for (let node = endingAt[start]; node; node = node.rival) {
+        const cost = node.cost + (connections[node.tagId * tags.length + tagId] ?? 0);
+        if (previous && cost > least) continue;
+        least = cost;
+        previous = node;
       }
-      (endingAt[end] ??= []).push(node);
-      return node;
+      return (endingAt[end] = { start, end, row, tagId, cost: least + ownCost, previous, rival: endingAt[end] });
     }
 
     for (let start = 0; start < text.length; start++) {
@@ -91,7 +100,11 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
       }
       let isListed = false;
       dictionary.matchAt(text, start, (row, end) => {
-        if (!tagIds[row]) [tagIds[row], costs[row]] = dictionary.fields(row).map(Number) as [number, number];
+        if (!tagIds[row]) {
+          const fields = dictionary.fields(row);
+          tagIds[row] = Number(fields[0]);
+          costs[row] = Number(fields[1]);
+        }
         offer(start, end, row, tagIds[row] ?? 0, costs[row] ?? 0);
         isListed = true;
       });
@@ -117,15 +130,16 @@ export function loadMorphemes(): (sentence: string) => Morpheme[] {
     const sourceOffsets =
       text.length === sentence.length ? [] : [...sentence.matchAll(/𠮟|𠮷|[^]|$/g)].map(({ index }) => index);
     return cheapestPath(text).map(({ start, end, row, tagId }) => {
-      const [, , reading, lemma] = row === NO_ROW ? [] : dictionary.fields(row);
-      const written = text.slice(start, end).replace(/(?<=.) $/, '');
+      const entry = row === NO_ROW ? undefined : entryAt(row);
+      const taken = text.slice(start, end);
+      const written = taken.endsWith(' ') ? taken.replace(/(?<=.) $/, '') : taken;
       return {
         start: sourceOffsets[start] ?? start,
         end: sourceOffsets[start + written.length] ?? start + written.length,
         text: written,
         tag: tags[tagId] ?? '',
-        lemma: lemma || written,
-        reading: reading === '' ? toHiragana(written) : reading,
+        lemma: entry?.lemma || written,
+        reading: entry?.reading === '' ? hiraganaOf(written) : entry?.reading,
       };
     });
   };

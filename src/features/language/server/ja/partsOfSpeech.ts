@@ -1,4 +1,5 @@
 import type { Pos } from '../../../../shared/model/tokens';
+import { remembered } from '../remembered';
 import type { WordTable } from '../wordTable';
 import type { Morpheme } from './morphemes';
 
@@ -18,6 +19,7 @@ const POS_BY_TAG: [RegExp, Pos][] = [
   [/^助詞/, 'ADP'],
   [/^感動詞|^フィラー/, 'INTJ'],
 ];
+const posOfTag = remembered((tag) => POS_BY_TAG.find(([pattern]) => pattern.test(tag))?.[1] ?? 'X');
 const FOLLOWS_NOUN = /^(?:助詞|助動詞|名詞,(?:接尾|数|副詞可能)|記号,(?!読点))/;
 const LONGEST_NAME = 8;
 const DEMONSTRATIVE = /^[こそあどわ我]/;
@@ -41,5 +43,5 @@ export function posOf(compounds: WordTable, morpheme: Morpheme, next: Morpheme |
   if (morpheme.lemma === 'よる') return 'VERB';
   if (tag.startsWith('連体詞') && !DEMONSTRATIVE.test(text)) return 'ADJ';
   if (/^(?:また|なお|さらに)$/.test(text) && morpheme.start > 0) return 'ADV';
-  return nameOrNoun(compounds, morpheme) ?? POS_BY_TAG.find(([pattern]) => pattern.test(tag))?.[1] ?? 'X';
+  return nameOrNoun(compounds, morpheme) ?? posOfTag(tag);
 }

@@ -23,7 +23,9 @@ export function chooseParses(sentence: readonly Spelling[], weights: Int8Array):
       for (const path of paths) {
         const isSettled = paths.length === 1 && !context;
         const joined = isSettled ? 0 : path.score + sumWeights(weights, pairFeatures(path.choice, choice));
-        if (!previous || joined > score) [previous, score] = [path, joined];
+        if (previous && joined <= score) continue;
+        previous = path;
+        score = joined;
       }
       if (context) {
         score += choice.ownScore + sumWeights(weights, context, choice.posIndex);

@@ -33,6 +33,8 @@ export interface Choice {
   lemma: number;
   /** The weight of its `ownFeatures`, once a tagger has added them up. */
   ownScore: number;
+  /** The lemma with its capitals, once a tagger has chosen this parse. */
+  speltLemma: string | undefined;
 }
 
 /** A word or punctuation mark, with all that the tagger knows of it out of context. */
@@ -58,14 +60,14 @@ function shapeOf(text: string): string {
 
 function describeParse(parse: Parse): Choice {
   const posIndex = PARTS_OF_SPEECH.indexOf(parse.pos);
-  const [tag, origin, lemma] = [hash(parse.inflection), hash(parse.derivation), hash(parse.lemma)];
   return {
     parse,
     posIndex,
-    tag: mix(tag, posIndex),
-    origin: mix(origin, posIndex),
-    lemma: mix(lemma, posIndex),
+    tag: mix(hash(parse.inflection), posIndex),
+    origin: mix(hash(parse.derivation), posIndex),
+    lemma: mix(hash(parse.lemma), posIndex),
     ownScore: 0,
+    speltLemma: undefined,
   };
 }
 
@@ -101,7 +103,17 @@ export function describeWord(text: string, key: string, parses: readonly Parse[]
 export function describePause(marks: string): Spelling {
   const word = hash(marks);
   const parse: Parse = { lemma: marks, pos: 'X', inflection: '', rarity: 0, derivation: '' };
-  const choices = [{ parse, posIndex: PARTS_OF_SPEECH.length, tag: word, origin: word, lemma: word, ownScore: 0 }];
+  const choices = [
+    {
+      parse,
+      posIndex: PARTS_OF_SPEECH.length,
+      tag: word,
+      origin: word,
+      lemma: word,
+      ownScore: 0,
+      speltLemma: undefined,
+    },
+  ];
   return { key: marks, word, shape: 0, ending: word, kinds: 0, usualTag: word, isPause: true, isVerb: false, choices };
 }
 
@@ -125,11 +137,17 @@ export function ownFeatures({ key, word, shape, ending, kinds, usualTag }: Spell
 
 const CLAUSE_REACH = 15;
 
+// A negative index would put every look-up here on V8's slow path.
+const spellingAt = (sentence: readonly Spelling[], at: number): Spelling => (at >= 0 && sentence[at]) || SENTENCE_EDGE;
+
 /** Features of the place `at` in a sentence. A parse's `posIndex` is still to be added to each. */
 export function contextFeatures(sentence: readonly Spelling[], at: number): number[] {
-  const near = (offset: number) => sentence[at + offset] ?? SENTENCE_EDGE;
+  const near = (offset: number) => spellingAt(sentence, at + offset);
   const { word, shape, kinds, usualTag, ending } = near(0);
-  const [earlier, before, after, later] = [near(-2), near(-1), near(1), near(2)];
+  const earlier = near(-2);
+  const before = near(-1);
+  const after = near(1);
+  const later = near(2);
 
   // German and Hindi verbs are told from auxiliaries by what closes the clause, far from the word itself.
   let toEnd = 0;
@@ -157,11 +175,11 @@ export function contextFeatures(sentence: readonly Spelling[], at: number): numb
 
 /** Features that join a parse's lemma or inflection with its neighbours. */
 export function choiceFeatures(sentence: readonly Spelling[], at: number, { tag, lemma, origin }: Choice): number[] {
-  const before = sentence[at - 1] ?? SENTENCE_EDGE;
-  const after = sentence[at + 1] ?? SENTENCE_EDGE;
+  const before = spellingAt(sentence, at - 1);
+  const after = spellingAt(sentence, at + 1);
   // prettier-ignore
   return [
-    mix3(70, tag, before.word), mix3(71, tag, after.word), mix3(72, tag, (sentence[at - 2] ?? SENTENCE_EDGE).word),
+    mix3(70, tag, before.word), mix3(71, tag, after.word), mix3(72, tag, spellingAt(sentence, at - 2).word),
     mix3(73, lemma, after.word), mix3(74, lemma, after.usualTag), mix3(75, lemma, before.kinds),
     mix3(76, origin, before.kinds), mix3(77, origin, after.kinds),
   ];

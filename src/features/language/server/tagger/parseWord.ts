@@ -57,7 +57,8 @@ export function parseWord(text: string, grammar: Grammar, lexicon: Lexicon): Par
   }
   if (possible.length === 0) return found;
   const leastRarity = Math.min(...possible.map(({ rarity }) => rarity));
-  const parses = possible.map((parse) => ({ ...parse, rarity: parse.rarity - leastRarity }));
+  const parses =
+    leastRarity === 0 ? possible : possible.map((parse) => ({ ...parse, rarity: parse.rarity - leastRarity }));
   const mayBeUnlistedName =
     isCapitalised(text) && !(known.length > 0 && key.endsWith('.')) && !parses.some(({ pos }) => pos === 'PROPN');
   return mayBeUnlistedName ? [...parses, ...asWritten(key, 'capital', ['PROPN'])] : parses;

@@ -1,4 +1,5 @@
 import type { Word } from '../language';
+import { remembered } from '../remembered';
 import { describePause, type Spelling } from './features';
 import { keyOf, type Grammar, type Lexicon } from './grammar';
 
@@ -10,6 +11,7 @@ export interface Place {
 
 // Quotation marks come and go without changing the grammar around them.
 const PAUSE = /[,;:.!?()–—%$€¿،؛؟।]| - /;
+const pauseOf = remembered(describePause);
 
 /** Splits the scanned words as the language wants, and sets the punctuation between them. */
 export function readSentence(
@@ -21,7 +23,7 @@ export function readSentence(
   let position = 0;
   const addPause = (end: number) => {
     const mark = end - position === 1 && sentence[position] === ' ' ? null : PAUSE.exec(sentence.slice(position, end));
-    if (mark) places.push({ spelling: describePause(mark[0]) });
+    if (mark) places.push({ spelling: pauseOf(mark[0]) });
   };
 
   for (const whole of scanned) {

@@ -55,17 +55,19 @@ export function taggedLanguage(
   { weights, additions }: Model = loadModel(grammar.lang),
 ): Language {
   const describeAnew = wordDescriber(grammar, lexicon, additions);
-  const spellings = new LRUCache<string, Spelling>({
-    max: REMEMBERED_SPELLINGS,
-    memoMethod(text) {
-      const spelling = describeAnew(text);
+  const spellings = new LRUCache<string, Spelling>({ max: REMEMBERED_SPELLINGS });
+  function describeAndRemember(text: string): Spelling {
+    const spelling = describeAnew(text);
+    // A lone parse has no rival, so it needs no score.
+    if (spelling.choices.length > 1) {
       for (const choice of spelling.choices) choice.ownScore = sumWeights(weights, ownFeatures(spelling, choice));
       const hopeless = Math.max(...spelling.choices.map(({ ownScore }) => ownScore)) - MOST_HELP_FROM_CONTEXT;
       spelling.choices = spelling.choices.filter(({ ownScore }) => ownScore > hopeless);
-      return spelling;
-    },
-  });
-  const reader = { grammar, lexicon, describe: (text: string) => spellings.get(text) ?? spellings.memo(text) };
+    }
+    spellings.set(text, spelling);
+    return spelling;
+  }
+  const reader = { grammar, lexicon, describe: (text: string) => spellings.get(text) ?? describeAndRemember(text) };
   function isKnown(text: string): boolean {
     const parses = knownParses(keyOf(grammar, text), grammar, lexicon);
     return !/\p{L}/u.test(text) || parses.some((parse) => !isLowerCaseName(parse, text));
@@ -80,9 +82,10 @@ export function taggedLanguage(
       );
       const words: TaggedWord[] = [];
       places.forEach(({ word, spelling: { key } }, at) => {
-        const parse = chosen[at]?.parse;
-        if (!word || !parse) return;
-        const lemma = (grammar.spell ?? spellLemma)(parse, word.text).normalize('NFC');
+        const choice = chosen[at];
+        if (!word || !choice) return;
+        const { parse } = choice;
+        const lemma = (choice.speltLemma ??= (grammar.spell ?? spellLemma)(parse, word.text).normalize('NFC'));
         const next = places[at + 1];
         const pause = next?.word ? '' : (next?.spelling.key ?? '.');
         words.push({

@@ -14,12 +14,18 @@ export function loadLanguage(): Language {
 
   return {
     tokenize(sentence) {
-      const words = segment(sentence).map((word) => ({ ...word, entry: lexicon(word.text) }));
+      const words = segment(sentence).map(({ start, end, text }) => ({ start, end, text, entry: lexicon(text) }));
       const tags = tagWords(words);
-      const tagged = words.map((word, at) => ({ ...word, pos: tags[at] ?? 'X' }));
+      const tagged = words.map(({ start, end, text, entry }, at) => ({
+        start,
+        end,
+        text,
+        entry,
+        pos: tags[at] ?? 'X',
+      }));
       return tagged.map(({ start, end, text, pos }, at): Token => {
         const reading = readingOf(lexicon, tagged, at);
-        return { start, end, lemma: text, pos, ...(reading && { reading }) };
+        return reading ? { start, end, lemma: text, pos, reading } : { start, end, lemma: text, pos };
       });
     },
     knows: (surface) =>
