@@ -9,6 +9,8 @@ const JOINER = String.raw`[-']|(?<=\p{Nd})[.,:٫٬](?=\p{Nd})|(?<=\p{Lu})&(?=\p{
 
 const WORD = new RegExp(
   [
+    // A short cut for the commonest case: the rules below would find the same word.
+    '[A-Za-z]+(?= )',
     String.raw`(?:\p{Lu}\.){2,}(?!\p{Ll})`,
     String.raw`[ap]\.m\.`,
     `(?:${LETTER_OR_DIGIT})+(?:(?:${JOINER})(?:${LETTER_OR_DIGIT})+)*`,

@@ -3,7 +3,7 @@ import { loadFrequency } from '../frequency';
 import type { Language, Word } from '../language';
 import { remembered } from '../remembered';
 import { wordSet } from '../wordSet';
-import { CLITIC, guessLemma, loadLexicon, OPEN_CLASSES } from './lexicon';
+import { guessLemma, loadLexicon, OPEN_CLASSES, withoutClitic } from './lexicon';
 import { createTagger } from './partsOfSpeech';
 import { linkPhrasalVerbs } from './phrasalVerbs';
 import { FAMILIAR_USES } from './place';
@@ -37,7 +37,7 @@ export function loadLanguage(): Language {
   /** "well-known" and "co-founder" are words; "London-based" and "award-winning" are two each. */
   function splitCompound(word: Word): Word[] {
     if (!word.text.includes('-')) return [word];
-    const lower = word.text.toLowerCase().replace(CLITIC, '');
+    const lower = withoutClitic(word.text.toLowerCase());
     const parts = word.text.split('-');
     const isCode = /^\p{Lu}+-\d+$|^[\d-]+$/u.test(word.text);
     if (isCode || isFixed(lower) || (parts.length === 2 && BOUND_PREFIXES.has(lower.split('-')[0] ?? '')))
@@ -50,7 +50,7 @@ export function loadLanguage(): Language {
   }
 
   function lemmaOf(text: string, pos: Pos): string {
-    const written = text.replace(CLITIC, '');
+    const written = withoutClitic(text);
     const lower = written.toLowerCase();
     if (Object.hasOwn(CONTRACTED, text.toLowerCase())) return CONTRACTED[text.toLowerCase()] ?? lower;
     if (pos === 'PROPN' || pos === 'NUM' || pos === 'X') return pos === 'NUM' && !/\d/.test(lower) ? lower : written;
@@ -81,7 +81,7 @@ export function loadLanguage(): Language {
 
   return {
     tokenize(sentence, scanned) {
-      const words = scanned.flatMap(splitCompound);
+      const words = sentence.includes('-') ? scanned.flatMap(splitCompound) : scanned;
       const tags = tag(sentence, words);
       const tokens = words.map(({ start, end, text }, at): Token => {
         const pos = tags[at] ?? 'X';
@@ -92,8 +92,7 @@ export function loadLanguage(): Language {
     },
     knows: (surface) =>
       knowsWord(surface) ||
-      surface
-        .replace(CLITIC, '')
+      withoutClitic(surface)
         .split('-')
         .every((part) => BOUND_PREFIXES.has(part) || knowsWord(part)),
   };

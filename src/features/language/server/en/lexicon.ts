@@ -16,7 +16,16 @@ export interface Lexicon {
   find(form: string, pos: Pos): Entry | undefined;
 }
 
-export const CLITIC = /(?<=.)(?:n't|'(?:s|re|ve|ll|d|m))$/i;
+/** All that is remembered of a form, so that a question about it takes one look-up. */
+interface Spelling {
+  rows: (Entry & { pos?: string })[];
+  /** For each of `OPEN_CLASSES`: its entry, null if it has none, or undefined until it is asked for. */
+  found: (Entry | null | undefined)[];
+}
+
+const CLITIC = /(?<=.)(?:n't|'(?:s|re|ve|ll|d|m))$/i;
+export const withoutClitic = (word: string): string => (word.includes("'") ? word.replace(CLITIC, '') : word);
+
 export const OPEN_CLASSES: readonly Pos[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
 
 type Inflection = [ending: RegExp, replacement: string];
@@ -54,12 +63,13 @@ const wouldDouble = (stem: string): boolean => /^[^aeiou]*[aeiou][^aeiouwxy]$/.t
 
 export function loadLexicon(): Lexicon {
   const table = loadWordTable('en-words.tsv');
-  const rowsOf = remembered((word) =>
-    table.get(word).map(([pos, uses, lemma]) => ({ pos, lemma: lemma || word, uses: Number(uses) })),
-  );
+  const spellingOf = remembered((word): Spelling => ({
+    rows: table.get(word).map((row) => ({ pos: row[0], uses: Number(row[1]), lemma: row[2] || word })),
+    found: OPEN_CLASSES.map(() => undefined),
+  }));
+  const rowsOf = (word: string) => spellingOf(word).rows;
 
-  function find(form: string, pos: Pos): Entry | undefined {
-    const listed = rowsOf(form);
+  function search(form: string, pos: Pos, listed: Spelling['rows']): Entry | undefined {
     const itself = listed.find((row) => row.pos === pos && row.lemma === form);
     const irregular = listed.find((row) => row.pos === pos && row.lemma !== form);
     if (OWN_LEMMAS.has(form) && pos !== 'VERB')
@@ -79,8 +89,15 @@ export function loadLexicon(): Lexicon {
     return looksInflected && best.uses >= itself.uses / 2 ? best : itself;
   }
 
-  const finders = new Map(OPEN_CLASSES.map((pos) => [pos, remembered((form) => find(form, pos))]));
-  return { isHeadword: (word) => rowsOf(word).length > 0, find: (form, pos) => finders.get(pos)?.(form) };
+  function find(form: string, pos: Pos): Entry | undefined {
+    const at = OPEN_CLASSES.indexOf(pos);
+    if (at < 0) return undefined;
+    const { rows, found } = spellingOf(form);
+    if (found[at] === undefined) found[at] = search(form, pos, rows) ?? null;
+    return found[at] ?? undefined;
+  }
+
+  return { isHeadword: (word) => rowsOf(word).length > 0, find };
 }
 
 /** The dictionary form of a word that WordNet lacks: its commonest stem, or else the regular one. */

@@ -1,7 +1,7 @@
 import type { Pos } from '../../../../shared/model/tokens';
 import type { Word } from '../language';
 import { wordSet } from '../wordSet';
-import { CLITIC, type Lexicon } from './lexicon';
+import { withoutClitic, type Lexicon } from './lexicon';
 
 /** A word among its neighbours. Punctuation parts them: `before` and `after` are then missing. */
 export interface Place {
@@ -47,13 +47,13 @@ export function likeliest(lexicon: Lexicon, place: Place, candidates: readonly P
 export function placesOf(sentence: string, words: readonly Word[], tags: readonly Pos[]): Place[] {
   const places: Place[] = [];
   words.forEach(({ text, start }, at) => {
-    const gap = sentence.slice(words[at - 1]?.end ?? 0, start);
-    const before = /^[ $£€-]+$/.test(gap) ? places.at(-1) : undefined;
+    const gap = sentence.slice(at > 0 ? words[at - 1]?.end : 0, start);
+    const before = gap === ' ' || /^[ $£€-]+$/.test(gap) ? places.at(-1) : undefined;
     const place: Place = {
-      written: text.replace(/'s$/, ''),
-      lower: text.replace(CLITIC, '').toLowerCase(),
+      written: text.endsWith("'s") ? text.slice(0, -2) : text,
+      lower: withoutClitic(text).toLowerCase(),
       pos: tags[at] ?? 'X',
-      opensSentence: at === 0 || /[:“"]\s?$/.test(gap),
+      opensSentence: at === 0 || (gap !== ' ' && /[:“"]\s?$/.test(gap)),
       isPossessive: text.endsWith("'s") && !CONTRACTS_WITH_IS.test(text),
       before,
       after: undefined,
