@@ -10,7 +10,9 @@ const CHANGING_COLUMNS = [
   'deleted', 'status', 'dueAt', 'createdAt', 'introducedOn', 'lacksDefinition', 'searchKey', 'card',
 ] as const;
 const COLUMNS = ['id', 'lang', 'wordKey', ...CHANGING_COLUMNS] as const;
-const REPLACE = `DO UPDATE SET ${CHANGING_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`;
+// A sync returns the cards that it sent, and writing those again would touch every index.
+const REPLACE = `DO UPDATE SET ${CHANGING_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}
+  WHERE card <> excluded.card`;
 
 /** `clauses` follow `FROM cards`. */
 export async function selectCards(reader: Reader, clauses: string, params: SqlValue[] = []): Promise<Card[]> {
