@@ -96,9 +96,10 @@ describeOnEachEngine('Articles', (engine) => {
   });
 
   test('refuse a malformed request', async () => {
-    for (const url of ['/articles', '/articles?lang=xx', '/articles?lang=en&date=2026-02-30', '/versions/a%00b']) {
+    for (const url of ['/articles?lang=xx', '/articles?lang=en&date=2026-02-30', '/versions/a%00b']) {
       expect((await site.get(url)).status).toBe(400);
     }
+    expect((await site.get('/articles')).status).toBe(409);
     expect((await site.get('/versions/unknown')).status).toBe(404);
   });
 

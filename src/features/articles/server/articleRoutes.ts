@@ -47,7 +47,7 @@ export const articleRoutes =
       async (request, reply) => {
         const { date, before } = request.query;
         const lang = request.query.lang ?? (await loadLanguages(request.userId)).studyLang;
-        if (!lang) throw new HttpError(400, 'invalid_request', 'lang is required until a study language is chosen.');
+        if (!lang) throw new HttpError(409, 'no_languages', 'lang is required until a study language is chosen.');
         return sendCached(reply, `${lang} ${date} ${before}`, () => listStories(db, { lang, date, before }));
       },
     );

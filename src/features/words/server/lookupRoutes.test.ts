@@ -103,7 +103,8 @@ describeOnEachEngine('GET /lookup', (engine) => {
     for (const query of ['p=-2&t=0', 'p=0&t=-1', 'p=&t=', 'p=0&t=1.5', 't=0']) {
       expect(await statusOf(`${query}&native=es`)).toBe(400);
     }
-    for (const native of ['', '&native=en', '&native=xx']) expect(await statusOf(`p=0&t=0${native}`)).toBe(400);
+    expect(await statusOf('p=0&t=0&native=xx')).toBe(400);
+    for (const native of ['', '&native=en']) expect(await statusOf(`p=0&t=0${native}`)).toBe(409);
     expect((await lookUp(0, 0, { id: 'unknown' })).status).toBe(404);
     expect((await newsroom.request('GET', `/lookup?versionId=${version.id}&p=0&t=0`)).status).toBe(401);
     expect(standIn.calls).toEqual([]);

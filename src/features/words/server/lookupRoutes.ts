@@ -69,12 +69,12 @@ export const lookupRoutes =
       },
       async ({ query: { versionId, p: paragraph, t: token, native }, userId }) => {
         const nativeLang = native ?? (await loadLanguages(userId)).nativeLang;
-        if (!nativeLang) throw new HttpError(400, 'invalid_request', 'native is required until one is chosen.');
+        if (!nativeLang) throw new HttpError(409, 'no_languages', 'native is required until one is chosen.');
         const version = await requireVersion(db, versionId);
         const use = wordUseAt(version, paragraph, token);
         if (!use) throw new HttpError(404, 'not_found', `Paragraph ${paragraph} has no word ${token}.`);
         if (nativeLang === version.lang) {
-          throw new HttpError(400, 'same_languages', "native must differ from the version's language.");
+          throw new HttpError(409, 'same_languages', "native must differ from the version's language.");
         }
 
         const storedSense = async () => senseAt(await loadGlossary(db, versionId, nativeLang), paragraph, token);
