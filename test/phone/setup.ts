@@ -15,3 +15,7 @@ jest.mock('react-native-keychain', () => {
       kept.set(options.service, { username, password, options }),
   };
 });
+
+// The store tells its listeners a frame later. A frame that comes after the environment is gone fails the run.
+const realSetTimeout = setTimeout;
+afterAll(() => new Promise((resolve) => realSetTimeout(resolve, 50)));
