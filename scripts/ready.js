@@ -40,6 +40,7 @@ function fingerprintOfSources() {
     'package-lock.json',
     'scripts/buildServer.mjs',
     'scripts/buildWeb.mjs',
+    'scripts/serverBundle.mjs',
     ...within('src'),
     ...within('web'),
   ];

@@ -14,4 +14,3 @@ export const wordLookupSchema = z.object({
   /** Always null: the device speaks words. */
   audioUrl: z.null(),
 });
-export type WordLookup = z.infer<typeof wordLookupSchema>;
